@@ -1,0 +1,16 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testRegex: `/__tests__/.*\\.(native|${platform})\\.test\\.tsx?$`,
+  testMatch: null,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/__tests__/native-setup.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@gorhom|@shopify|@noble|@sentry|gifted-charts-core|uuid))',
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions, PHONE } from './dev/testing/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  tsconfig: 'tsconfig.json',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: PHONE,
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    serviceWorkers: 'block',
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+});
