@@ -1,0 +1,3 @@
+export * from './built-ins';
+export * from './day-value';
+export * from './entries';

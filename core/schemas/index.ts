@@ -1,0 +1,12 @@
+export * from './body';
+export * from './chat-message';
+export * from './comparison';
+export * from './connection';
+export * from './daily-log';
+export * from './experiment';
+export * as fields from './fields';
+export { tombstoneSchema, type Source, type Tombstone } from './fields';
+export * from './file-import';
+export * from './habit';
+export * from './profile';
+export * from './workout';

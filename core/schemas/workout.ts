@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import {
+  amount,
+  id,
+  instant,
+  localDate,
+  profileRecord,
+  requiredText,
+  source,
+  text,
+} from './fields';
+
+const size = amount.min(0);
+const heartRate = z.int().min(1).max(300);
+
+const lapSchema = z.object({
+  startS: size,
+  durationS: size,
+  distanceM: size.nullable(),
+  avgHr: heartRate.nullable(),
+  /** Set only from a real plan. Sources' own labels are unreliable, so the rest are inferred. */
+  kind: z.enum(['warmup', 'work', 'recovery', 'cooldown']).nullable(),
+  target: z.object({ fastSPerKm: size, slowSPerKm: size }).nullable(),
+});
+export type Lap = z.infer<typeof lapSchema>;
+
+const gymSetSchema = z.object({
+  exercise: requiredText(120),
+  warmup: z.boolean(),
+  /** The weight helps the lift rather than resisting it. */
+  assisted: z.boolean(),
+  reps: z.int32().min(0).nullable(),
+  weightKg: size.nullable(),
+  durationS: size.nullable(),
+  distanceM: size.nullable(),
+});
+export type GymSet = z.infer<typeof gymSetSchema>;
+
+export const workoutSchema = profileRecord.extend({
+  source,
+  externalId: requiredText(200),
+  sport: z.enum(['run', 'strength', 'ride', 'swim', 'walk', 'hike', 'row', 'ski', 'yoga', 'other']),
+  title: text(200).nullable(),
+  date: localDate,
+  startAt: instant,
+  durationS: z.int32().min(0),
+  distanceM: size.nullable(),
+  avgHr: heartRate.nullable(),
+  intervals: z.array(lapSchema).max(1000),
+  hrZonesS: z.array(size).length(5).nullable(),
+  belowZonesS: size.nullable(),
+  /** Each zone's lower limit in beats per minute. */
+  hrZoneFloors: z.array(size).length(5).nullable(),
+  sets: z.array(gymSetSchema).max(1000).nullable(),
+  deviceName: text(120).nullable(),
+});
+export type Workout = z.infer<typeof workoutSchema>;
+
+/** A pace that the person set. It is a record of its own, so a re-import leaves it alone. */
+export const workoutTargetSchema = profileRecord.extend({
+  workoutId: id,
+  date: localDate,
+  fastSPerKm: size,
+  slowSPerKm: size,
+});
+export type WorkoutTarget = z.infer<typeof workoutTargetSchema>;

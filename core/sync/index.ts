@@ -1,0 +1,5 @@
+export * from './cursor';
+export * from './judge';
+export * from './protocol';
+export * from './stamps';
+export * from './validate';
