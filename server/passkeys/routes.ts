@@ -1,0 +1,3 @@
+import type { Routes } from '@/server/context';
+
+export const passkeyRoutes: Routes = () => {};

@@ -1,0 +1,3 @@
+import type { AdminCommand } from '@/server/context';
+
+export const premiumCommands: Record<string, AdminCommand> = {};

@@ -1,0 +1,2 @@
+export { ownProfile, readRecords, selectRecords } from './read-records';
+export { writeRecords } from './write-records';

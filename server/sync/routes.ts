@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { addDays, localDateOf } from '@/core/dates';
+import { isProfileDeletion } from '@/core/records';
+import {
+  checkChange,
+  CURSOR_PATTERN,
+  isChange,
+  MAX_PUSH_BYTES,
+  MAX_PUSH_ROWS,
+  nextPage,
+  type PullReply,
+  type PushReply,
+} from '@/core/sync';
+import { revokeConnections } from '@/server/connections/revoke';
+import type { Routes } from '@/server/context';
+
+import { syncHead } from './epoch';
+import { changesBetween, headStart } from './read-records';
+import { pushChanges } from './write-records';
+
+const HEAD_START_DAYS = 35;
+
+export const syncRoutes: Routes = (app, context) => {
+  const { db, now } = context;
+
+  app.get(
+    '/sync',
+    { schema: { querystring: z.object({ cursor: z.string().regex(CURSOR_PATTERN).optional() }) } },
+    async ({ account, query }): Promise<PullReply> => {
+      const { after, upTo, ...page } = nextPage(query.cursor, await syncHead(db, account.id));
+      const changes = upTo > after ? await changesBetween(db, account.id, after, upTo) : [];
+      const ahead =
+        after === 0 && page.remaining > 0
+          ? await headStart(db, account.id, upTo, addDays(localDateOf(now()), -HEAD_START_DAYS))
+          : [];
+      return { ...page, changes: [...changes, ...ahead], account, serverTime: now() };
+    },
+  );
+
+  app.put(
+    '/sync',
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: { body: z.object({ changes: z.array(z.unknown()).max(MAX_PUSH_ROWS) }) },
+    },
+    async ({ account, body }): Promise<PushReply> => {
+      const checked = body.changes.map(checkChange);
+      // A profile's provider tokens go with it, so they are revoked while they can still be read.
+      for (const { row } of checked.filter(isChange).filter(isProfileDeletion)) {
+        await revokeConnections(context, account.id, row.id);
+      }
+      return { results: await pushChanges(db, account.id, checked) };
+    },
+  );
+};
