@@ -1,0 +1,27 @@
+import type { HueName, IconName } from '@/constants/theme';
+import type { DailySeries, DateSpan } from '@/core/dates';
+
+import type { Loadable } from './use-records';
+
+/** Anything with a value per day that Insight can chart. */
+export interface Series {
+  /** `<group>:<id or key>`. Saved comparisons hold it, so it never changes. */
+  id: string;
+  group: 'metric' | 'body' | 'habit' | 'training';
+  name: string;
+  hue: HueName;
+  icon: IconName;
+  /** Durations are in minutes; a check is 1 for done and 0 for missed. */
+  kind: 'number' | 'scale' | 'duration' | 'check';
+  /** The ends of a scale. */
+  bounds?: { min: number; max: number };
+  /** A running total: today's value is not final, so comparisons end yesterday. */
+  unfinishedToday: boolean;
+  /** A value, a mean or a difference, with its unit. */
+  format: (value: number) => string;
+  /** In the unit that `format` shows, oldest first, sick days included. */
+  values: DailySeries;
+}
+
+/** The hook through which a feature offers the open profile's series, with values for a span. */
+export type UseSeries = (span: DateSpan) => Loadable & { series: readonly Series[] };

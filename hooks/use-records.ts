@@ -1,0 +1,97 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { DateSpan, LocalDate } from '@/core/dates';
+import type { DatedType, RecordType, Row } from '@/core/records';
+import type { Profile } from '@/core/schemas';
+import type { DocumentCache } from '@/services/journal/documents';
+import { liveRows, PROFILES_KEY, shardsOf, type Shard } from '@/services/journal/shards';
+
+import { useProfile } from './use-profile';
+import { useSession } from './use-session';
+
+export interface Loadable {
+  status: 'ready' | 'loading' | 'failed';
+  retry: () => void;
+}
+
+/** The state of several reads taken together. */
+export function allLoaded(...reads: Loadable[]): Loadable {
+  const has = (status: Loadable['status']) => reads.some((read) => read.status === status);
+  return {
+    status: has('failed') ? 'failed' : has('loading') ? 'loading' : 'ready',
+    retry: () => reads.forEach((read) => read.retry()),
+  };
+}
+
+function useShards(type: RecordType, from: LocalDate | undefined, to: LocalDate | undefined) {
+  const { documents } = useSession().journal;
+  const profileId = useProfile().id;
+  const span = useMemo(() => (from && to ? { from, to } : undefined), [from, to]);
+  const wants = useMemo(() => shardsOf(type, profileId, span), [type, profileId, span]);
+  useEffect(() => documents.watch(wants), [documents, wants]);
+
+  const allKeys = useStore(documents.cache, (cache) => cache.keys);
+  const keys = useMemo(() => allKeys.filter(wants), [allKeys, wants]);
+  const shardsIn = ({ values }: DocumentCache) =>
+    keys.map((key) => values[key] as Shard | undefined);
+  return { documents, span, wants, keys, shardsIn };
+}
+
+/**
+ * The open profile's records of one type, in no set order. A dated type is read from storage for
+ * the span asked for (all of it without one); the other types are always ready.
+ */
+export function useRecords<T extends Exclude<RecordType, 'profile'>>(
+  type: T,
+  within?: T extends DatedType ? DateSpan : never,
+): Loadable & { rows: readonly Row<T>[] } {
+  const { documents, span, wants, keys, shardsIn } = useShards(type, within?.from, within?.to);
+  const shards = useStore(documents.cache, useShallow(shardsIn));
+  const failed = useStore(documents.cache, ({ unreadable }) =>
+    keys.some((key) => unreadable.includes(key)),
+  );
+  const rows = useMemo(() => liveRows<T>(shards, span), [shards, span]);
+  return {
+    rows,
+    status: failed ? 'failed' : shards.includes(undefined) ? 'loading' : 'ready',
+    // Another failure leaves the status as it is.
+    retry: () => void documents.load(wants).catch(() => undefined),
+  };
+}
+
+/** A few of one day's records. The caller renders again only when those very rows change. */
+export function useDayRecords<T extends DatedType>(
+  type: T,
+  date: LocalDate,
+  where: (row: Row<T>) => boolean,
+): readonly Row<T>[] {
+  const { documents, span, shardsIn } = useShards(type, date, date);
+  return useStore(
+    documents.cache,
+    useShallow((cache) => liveRows<T>(shardsIn(cache), span).filter(where)),
+  );
+}
+
+/** The months (YYYY-MM, oldest first) in which the open profile has written a type. Reads none. */
+export function useRecordMonths(type: DatedType): readonly string[] {
+  const profileId = useProfile().id;
+  const keys = useStore(useSession().journal.documents.cache, (cache) => cache.keys);
+  return useMemo(
+    () => keys.filter(shardsOf(type, profileId)).map((key) => key.slice(-7)),
+    [keys, type, profileId],
+  );
+}
+
+/** The account's profiles, oldest first. */
+export function useProfiles(): readonly Profile[] {
+  const shard = useStore(
+    useSession().journal.documents.cache,
+    ({ values }) => values[PROFILES_KEY] as Shard | undefined,
+  );
+  return useMemo(
+    () => liveRows<'profile'>([shard]).sort((a, b) => a.createdAt - b.createdAt),
+    [shard],
+  );
+}

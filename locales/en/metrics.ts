@@ -1,0 +1,20 @@
+export const metrics = {
+  names: {
+    sleep: 'Sleep',
+    mood: 'Mood',
+    energy: 'Energy',
+    stress: 'Stress',
+    focus: 'Focus',
+    water: 'Water',
+    meals: 'Meals',
+    caffeine: 'Caffeine',
+    alcohol: 'Alcohol',
+    steps: 'Steps',
+    heart_rate: 'Heart rate',
+    resting_heart_rate: 'Resting heart rate',
+    hrv_rmssd: 'HRV (RMSSD)',
+    hrv_sdnn: 'HRV (SDNN)',
+    sleep_quality: 'Sleep quality',
+    pain: 'Pain',
+  },
+};

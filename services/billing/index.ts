@@ -1,0 +1,3 @@
+export type Billing = null;
+
+export const unavailableBilling: Billing = null;

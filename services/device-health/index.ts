@@ -1,0 +1,3 @@
+export type DeviceHealth = null;
+
+export const platformHealth: DeviceHealth = null;

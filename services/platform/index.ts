@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { SERVER_URL } from '@/constants/config';
+import type { AppServices } from '@/services/app-services';
+import { unavailableBilling } from '@/services/billing';
+import { platformHealth } from '@/services/device-health';
+import { newId } from '@/services/ids';
+
+import { joinPeers } from './peers';
+import { presence } from './presence';
+import { vault } from './vault';
+
+/** The real outside world of the platform that the app runs on. */
+export const platformServices: AppServices = {
+  serverUrl: SERVER_URL,
+  now: () => Date.now(),
+  newId,
+  openStorage: createAsyncStorage,
+  joinPeers,
+  vault,
+  presence,
+  billing: unavailableBilling,
+  deviceHealth: platformHealth,
+};
