@@ -1,0 +1,3 @@
+export { JournalLayout as default } from '@/features/shell';
+
+export const unstable_settings = { anchor: '(tabs)' };

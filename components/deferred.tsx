@@ -1,0 +1,41 @@
+import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
+
+import { Spinner } from './when-loaded';
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** A component whose code stays out of the first load. */
+export function deferred<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  fallback: ReactNode = null,
+): ComponentType<Props> {
+  let loaded: ComponentType<Props> | undefined;
+  const remember = async () => (loaded = await load());
+  const Lazy = lazy(async () => ({ default: await remember() }));
+  loaders.push(remember);
+
+  return function Deferred(props: Props) {
+    // Once the code is here it renders at once; `lazy` would still show the fallback first.
+    const [Component] = useState(() => loaded ?? Lazy);
+    return (
+      <Suspense fallback={fallback}>
+        <Component {...props} />
+      </Suspense>
+    );
+  };
+}
+
+export const deferredScreen = <Props extends object>(load: () => Promise<ComponentType<Props>>) =>
+  deferred(load, <Spinner />);
+
+const PAUSE_MS = 50;
+
+/** Fetches deferred code one piece at a time, so that it opens at once and works offline. */
+export async function preloadDeferred(): Promise<void> {
+  for (let load = loaders.shift(); load; load = loaders.shift()) {
+    // A piece that fails here is fetched again when it is shown.
+    await load().catch(() => undefined);
+    await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+  }
+  performance.mark('sprigday:preloaded');
+}

@@ -1,0 +1,4 @@
+export {
+  KeyboardAwareScrollView as FormScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';

@@ -1,0 +1,124 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { ContextType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/button';
+import { Column } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Heading, Text } from '@/components/text';
+import { InputContext } from '@/components/text-field';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { toasts } from '@/services/toasts';
+
+export interface SheetProps {
+  title: string;
+  text?: string;
+  /** The last button's label, "Cancel" unless given. */
+  closeLabel?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+// The sheet's own input throws on blur in a browser, where it is not needed.
+const SHEET_INPUT = {
+  Input: Platform.OS === 'web' ? TextInput : BottomSheetTextInput,
+} as ContextType<typeof InputContext>;
+
+const SLIDE = { duration: 200 };
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: theme.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SIZE.column,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    marginHorizontal: SPACE.sm,
+    borderRadius: RADIUS.hero,
+    overflow: 'hidden',
+    backgroundColor: theme.page,
+    boxShadow: theme.depth.raised,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginVertical: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.hairline,
+  },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+}));
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function LatestFailure() {
+  const { toast } = useStore(toasts);
+  return toast?.failure && <Notice kind="error" title={toast.text} />;
+}
+
+/** The modal around the sheet holds the focus, and closes on Escape and on Android's Back. */
+export function FloatingSheet({ title, text, closeLabel, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const top = insets.top + SPACE.lg;
+  const bottom = insets.bottom + SPACE.sm;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <View style={styles.column}>
+          <BottomSheet
+            detached
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            topInset={top}
+            bottomInset={bottom}
+            maxDynamicContentSize={height - top - bottom}
+            animationConfigs={SLIDE}
+            keyboardBlurBehavior="restore"
+            backgroundComponent={null}
+            handleComponent={Handle}
+            onClose={onClose}
+            style={styles.sheet}
+          >
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <Column gap="xxs">
+                <Heading>{title}</Heading>
+                {text !== undefined && <Text tone="supporting">{text}</Text>}
+              </Column>
+              <InputContext value={SHEET_INPUT}>{children}</InputContext>
+              <LatestFailure />
+              <Button variant="plain" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { deferred } from '@/components/deferred';
+
+import type { SheetProps } from './floating-sheet';
+
+/** A bottom sheet, open for as long as it is rendered. */
+export const Sheet = deferred(async () => (await import('./floating-sheet')).FloatingSheet);
+
+interface ConfirmProps extends Omit<SheetProps, 'children'> {
+  confirmLabel: string;
+  onConfirm: () => void;
+  busy?: boolean;
+  children?: ReactNode;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({ confirmLabel, onConfirm, busy, children, ...sheet }: ConfirmProps) {
+  return (
+    <Sheet {...sheet}>
+      {children}
+      <Button hue="error" label={confirmLabel} busy={busy} onPress={onConfirm} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Snackbar } from 'react-native-snackbar';
+
+import { SIZE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { TOAST_MS, toasts } from '@/services/toasts';
+
+export function ToastHost() {
+  const theme = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(
+    () =>
+      toasts.subscribe(({ toast }) => {
+        if (!toast) return Snackbar.dismiss();
+        AccessibilityInfo.announceForAccessibility(toast.text);
+        Snackbar.show({
+          text: toast.text,
+          duration: TOAST_MS,
+          numberOfLines: 3,
+          marginBottom: SIZE.tabBar + bottom,
+          backgroundColor: theme.text.main,
+          textColor: theme.page,
+          action: toast.action && {
+            text: toast.action.label,
+            textColor: theme.hues.action.wash,
+            onPress: toast.action.onPress,
+          },
+        });
+      }),
+    [theme, bottom],
+  );
+  return null;
+}

@@ -1,0 +1,2 @@
+export const DeviceHealthSync = () => null;
+export const DeviceHealthCard = () => null;

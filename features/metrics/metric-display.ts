@@ -1,0 +1,54 @@
+import type { HueName, IconName } from '@/constants/theme';
+import { builtInKeyOf, type BuiltInKey, type MetricDef } from '@/core/metrics';
+import { durationText, numberText } from '@/services/format';
+import { i18n } from '@/services/i18n';
+
+interface Look {
+  hue: HueName;
+  icon: IconName;
+}
+
+const BUILT_IN_LOOKS: Record<BuiltInKey, Look> = {
+  sleep: { hue: 'sleep', icon: 'moon' },
+  mood: { hue: 'mood', icon: 'happy' },
+  energy: { hue: 'energy', icon: 'flash' },
+  stress: { hue: 'plum', icon: 'thunderstorm' },
+  focus: { hue: 'teal', icon: 'locate' },
+  water: { hue: 'water', icon: 'water' },
+  meals: { hue: 'caution', icon: 'restaurant' },
+  caffeine: { hue: 'cocoa', icon: 'cafe' },
+  alcohol: { hue: 'rose', icon: 'wine' },
+  steps: { hue: 'done', icon: 'footsteps' },
+  heart_rate: { hue: 'error', icon: 'heart' },
+  resting_heart_rate: { hue: 'rose', icon: 'heart-half' },
+  hrv_rmssd: { hue: 'teal', icon: 'pulse' },
+  hrv_sdnn: { hue: 'slate', icon: 'pulse' },
+  sleep_quality: { hue: 'plum', icon: 'bed' },
+  pain: { hue: 'error', icon: 'bandage' },
+};
+
+const CUSTOM_HUES: readonly HueName[] = ['slate', 'teal', 'plum', 'rose', 'cocoa'];
+const KIND_ICONS: Record<MetricDef['kind'], IconName> = {
+  number: 'calculator',
+  scale: 'speedometer',
+  duration: 'timer',
+};
+
+export function metricLook(metric: MetricDef): Look {
+  const key = builtInKeyOf(metric);
+  if (key) return BUILT_IN_LOOKS[key];
+  // By id, so that a metric keeps its hue when it is renamed and on every device.
+  const hue = CUSTOM_HUES[parseInt(metric.id.slice(0, 4), 16) % CUSTOM_HUES.length] ?? 'slate';
+  return { hue, icon: KIND_ICONS[metric.kind] };
+}
+
+export function metricName(metric: MetricDef): string {
+  const key = builtInKeyOf(metric);
+  return key ? i18n.t(`metrics.names.${key}`) : metric.name;
+}
+
+export function metricValueText(metric: MetricDef, value: number): string {
+  if (metric.kind === 'duration') return durationText(value);
+  const text = numberText(value, Math.abs(value) < 100 ? 1 : 0);
+  return metric.unit ? i18n.t('common.withUnit', { value: text, unit: metric.unit }) : text;
+}

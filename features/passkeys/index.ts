@@ -1,0 +1,2 @@
+export const PasskeySignInButton = () => null;
+export const PasskeyOffer = () => null;

@@ -1,0 +1,2 @@
+export const ReminderScheduler = () => null;
+export const ReminderSettingsRow = () => null;

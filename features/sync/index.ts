@@ -1,0 +1,2 @@
+export const SyncNotice = () => null;
+export const SyncStatusRow = () => null;
