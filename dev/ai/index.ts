@@ -1,0 +1,5 @@
+import type { StandIn } from '@/dev/stand-in';
+
+export async function startAiStandIn(): Promise<StandIn> {
+  return { settings: {}, stop: async () => {} };
+}

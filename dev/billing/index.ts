@@ -1,0 +1,3 @@
+export const fakeBilling = null;
+export const FakeStoreControls = () => null;
+export const FakeStoreSheet = () => null;

@@ -1,0 +1,1 @@
+export { acceptNoPurchase as verifyFakePurchase } from '@/server/premium/purchase-verifier';

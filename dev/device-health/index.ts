@@ -1,0 +1,3 @@
+export const fakeHealth = null;
+export const FakeHealthControls = () => null;
+export const FakeHealthPrompt = () => null;
