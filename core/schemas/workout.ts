@@ -14,19 +14,25 @@ import {
 const size = amount.min(0);
 const heartRate = z.int().min(1).max(300);
 
+const paceBandSchema = z.object({ fastSPerKm: size, slowSPerKm: size });
+export type PaceBand = z.infer<typeof paceBandSchema>;
+
 const lapSchema = z.object({
   startS: size,
   durationS: size,
   distanceM: size.nullable(),
   avgHr: heartRate.nullable(),
+  maxHr: heartRate.nullable(),
+  minHr: heartRate.nullable(),
   /** Set only from a real plan. Sources' own labels are unreliable, so the rest are inferred. */
   kind: z.enum(['warmup', 'work', 'recovery', 'cooldown']).nullable(),
-  target: z.object({ fastSPerKm: size, slowSPerKm: size }).nullable(),
+  target: paceBandSchema.nullable(),
 });
 export type Lap = z.infer<typeof lapSchema>;
 
 const gymSetSchema = z.object({
-  exercise: requiredText(120),
+  /** Null where a watch counted a set but did not recognise the movement. */
+  exercise: requiredText(120).nullable(),
   warmup: z.boolean(),
   /** The weight helps the lift rather than resisting it. */
   assisted: z.boolean(),
@@ -44,6 +50,7 @@ export const workoutSchema = profileRecord.extend({
   title: text(200).nullable(),
   date: localDate,
   startAt: instant,
+  /** Time in motion, without pauses, where the source tells them apart. */
   durationS: z.int32().min(0),
   distanceM: size.nullable(),
   avgHr: heartRate.nullable(),
@@ -61,7 +68,6 @@ export type Workout = z.infer<typeof workoutSchema>;
 export const workoutTargetSchema = profileRecord.extend({
   workoutId: id,
   date: localDate,
-  fastSPerKm: size,
-  slowSPerKm: size,
+  ...paceBandSchema.shape,
 });
 export type WorkoutTarget = z.infer<typeof workoutTargetSchema>;
