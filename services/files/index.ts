@@ -1,0 +1,2 @@
+export { files } from './files';
+export type { OutgoingFile, PickedFile, PickOptions } from './types';
