@@ -1,3 +1,3 @@
-export const fakeBilling = null;
-export const FakeStoreControls = () => null;
-export const FakeStoreSheet = () => null;
+export { fakeBilling } from './fake-store';
+export { FakeStoreControls } from './fake-store-controls';
+export { FakeStoreSheet } from './fake-store-sheet';

@@ -10,6 +10,7 @@ import { put, type Edit } from '@/core/records';
 import { checkChange, MAX_PUSH_ROWS, stamped } from '@/core/sync';
 import { signInByEmail } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
+import { setPremium } from '@/server/premium';
 import { selectRecords } from '@/server/sync';
 import { pushChanges } from '@/server/sync/write-records';
 
@@ -58,5 +59,13 @@ export async function signInToDemo(
   );
   for (const batch of chunks(changes, MAX_PUSH_ROWS))
     await pushChanges(context.db, accountId, batch);
-  return signedIn;
+
+  // Consent is left as it is, so that the demo is asked for it like anyone else.
+  const premium = {
+    premiumStatus: 'active',
+    premiumPeriod: 'yearly',
+    premiumExpiresAt: context.now() + 365 * DAY_MS,
+  } as const;
+  await setPremium(context, accountId, premium);
+  return { ...signedIn, account: { ...signedIn.account, ...premium } };
 }

@@ -1,0 +1,3 @@
+export { Paywall } from './paywall';
+export { PremiumScreen } from './premium-screen';
+export { PremiumStatusRow } from './premium-status-row';

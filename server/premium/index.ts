@@ -1,0 +1,1 @@
+export { endPremium, grantPremium, setPremium } from './set-premium';

@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+
+import { accounts } from '@/server/account/tables';
+import type { Queryable } from '@/server/db';
+
+import type { VerifiedPurchase } from './purchase-verifier';
+
+interface Context {
+  db: Queryable;
+  now: () => number;
+}
+
+/** The one way that an account's Premium changes. */
+export async function setPremium(
+  { db }: Context,
+  accountId: string,
+  premium: VerifiedPurchase,
+): Promise<void> {
+  await db.update(accounts).set(premium).where(eq(accounts.id, accountId));
+}
+
+/** Premium that nobody bought has no period. Without an end it lasts until it is ended. */
+export const grantPremium = (context: Context, accountId: string, until: number | null = null) =>
+  setPremium(context, accountId, {
+    premiumStatus: 'active',
+    premiumPeriod: null,
+    premiumExpiresAt: until,
+  });
+
+export const endPremium = (context: Context, accountId: string) =>
+  setPremium(context, accountId, {
+    premiumStatus: 'expired',
+    premiumPeriod: null,
+    premiumExpiresAt: context.now(),
+  });
