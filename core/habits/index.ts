@@ -1,0 +1,3 @@
+export * from './checks';
+export * from './reminders';
+export * from './schedule';
