@@ -1,1 +1,7 @@
 export * from './catalogue';
+export * from './derived';
+export * from './digest';
+export * from './goals';
+export * from './history';
+export * from './trend';
+export * from './typos';

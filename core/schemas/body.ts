@@ -37,6 +37,8 @@ export const goalSchema = profileRecord.extend({
   type: requiredText(60),
   direction: z.enum(['lose', 'gain', 'hold']),
   target: amount,
+  /** Where progress is counted from, in `unit` like the target. */
+  startValue: amount,
   unit: text(16),
   startDate: localDate,
 });

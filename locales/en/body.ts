@@ -1,1 +1,21 @@
-export const body = {};
+export const body = {
+  types: {
+    weight: 'Weight',
+    body_fat: 'Body fat',
+    waist: 'Waist',
+    hips: 'Hips',
+    chest: 'Chest',
+    neck: 'Neck',
+    shoulders: 'Shoulders',
+    abdomen: 'Abdomen',
+    arm_left: 'Left arm',
+    arm_right: 'Right arm',
+    forearm_left: 'Left forearm',
+    forearm_right: 'Right forearm',
+    thigh_left: 'Left thigh',
+    thigh_right: 'Right thigh',
+    calf_left: 'Left calf',
+    calf_right: 'Right calf',
+    height: 'Height',
+  },
+};

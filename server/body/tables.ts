@@ -24,6 +24,7 @@ export const goals = recordTable('goals', {
   type: text('type').notNull(),
   direction: text('direction').notNull(),
   target: doublePrecision('target').notNull(),
+  startValue: doublePrecision('start_value').notNull(),
   unit: text('unit').notNull(),
   startDate: localDate('start_date').notNull(),
 });
