@@ -25,6 +25,13 @@ module.exports = ({ projectRoot }) => {
       package: appId,
       // The journal's copy off the phone is the one on the operator's server, and no other.
       allowBackup: false,
+      permissions: [
+        'STEPS',
+        'SLEEP',
+        'HEART_RATE',
+        'RESTING_HEART_RATE',
+        'HEART_RATE_VARIABILITY',
+      ].map((type) => `android.permission.health.READ_${type}`),
       adaptiveIcon: { foregroundImage: image('adaptive-icon.png'), backgroundColor: '#146C38' },
       intentFilters: domain
         ? [
@@ -43,6 +50,16 @@ module.exports = ({ projectRoot }) => {
       'expo-font',
       'expo-localization',
       'expo-web-browser',
+      'react-native-health-connect',
+      [
+        '@kingstinct/react-native-healthkit',
+        {
+          NSHealthShareUsageDescription:
+            'Sprigday reads your steps, sleep, heart rate and HRV to fill in your journal.',
+          NSHealthUpdateUsageDescription: false,
+          background: false,
+        },
+      ],
       ['expo-notifications', { icon: image('adaptive-icon.png'), color: '#146C38' }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-build-properties', { android: { minSdkVersion: 26 } }],

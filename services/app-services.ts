@@ -27,5 +27,6 @@ export interface AppServices {
   vault: Vault;
   presence: Presence;
   billing: Billing;
-  deviceHealth: DeviceHealth;
+  /** Null where the platform has no health store. */
+  deviceHealth: DeviceHealth | null;
 }

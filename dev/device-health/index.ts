@@ -1,3 +1,2 @@
-export const fakeHealth = null;
-export const FakeHealthControls = () => null;
-export const FakeHealthPrompt = () => null;
+export { fakeHealth } from './fake-health';
+export { FakeHealthControls, FakeHealthPrompt } from './fake-health-controls';

@@ -1,3 +1,2 @@
-export type DeviceHealth = null;
-
-export const platformHealth: DeviceHealth = null;
+export type { DeviceHealth } from './device-health';
+export { platformHealth } from './platform-health';

@@ -23,6 +23,28 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 // These ship none.
+const mockFunctions = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn()]));
+jest.mock('@kingstinct/react-native-healthkit', () =>
+  mockFunctions(
+    'isHealthDataAvailable',
+    'isProtectedDataAvailable',
+    'queryCategorySamples',
+    'queryStatisticsCollectionForQuantity',
+    'requestAuthorization',
+  ),
+);
+jest.mock('react-native-health-connect', () => ({
+  ...require('react-native-health-connect/lib/commonjs/constants'),
+  ...mockFunctions(
+    'aggregateGroupByPeriod',
+    'getGrantedPermissions',
+    'getSdkStatus',
+    'initialize',
+    'openHealthConnectSettings',
+    'readRecords',
+    'requestPermission',
+  ),
+}));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(),
