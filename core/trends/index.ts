@@ -1,0 +1,3 @@
+export * from './ranges';
+export * from './series';
+export * from './week-over-week';
