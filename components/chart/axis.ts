@@ -1,0 +1,54 @@
+import type { Quantity } from './chart-types';
+
+export interface Axis {
+  min: number;
+  max: number;
+}
+
+const DECIMAL_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 15, 20, 25, 30];
+const MINUTE_STEPS = [1, 2, 5, 10, 15, 20];
+const HOUR = 60;
+
+/** The axis of two such steps that holds the values, starting on a multiple of `grain`. */
+function covering(low: number, high: number, step: number, grain: number): Axis[] {
+  const min = Math.floor(low / grain) * grain;
+  return min + 2 * step >= high ? [{ min, max: min + 2 * step }] : [];
+}
+
+function roundAxis(low: number, high: number, smallestStep: number): Axis {
+  const unit = Math.max(smallestStep, 10 ** Math.floor(Math.log10((high - low) / 2)));
+  const fits = DECIMAL_STEPS.flatMap((step) => covering(low, high, step * unit, unit));
+  return fits[0] ?? { min: low, max: high };
+}
+
+function durationAxis(low: number, high: number): Axis {
+  const short = MINUTE_STEPS.flatMap((step) => covering(low, high, step, Math.min(step, 5)));
+  if (short[0] && short[0].max <= HOUR) return short[0];
+  if (low >= 0 && high <= HOUR) return { min: 0, max: HOUR };
+  const hours = roundAxis(low / HOUR, high / HOUR, 1);
+  return { min: hours.min * HOUR, max: hours.max * HOUR };
+}
+
+/** An axis around some values whose ends and middle are round numbers. */
+export function axisFor(
+  values: readonly number[],
+  { bounds, duration }: Pick<Quantity, 'bounds' | 'duration'>,
+): Axis {
+  const low = values.reduce((least, value) => Math.min(least, value), bounds?.min ?? Infinity);
+  const high = values.reduce((most, value) => Math.max(most, value), bounds?.max ?? -Infinity);
+  if (bounds) return { min: low, max: high };
+  if (values.length === 0) return { min: 0, max: duration ? 2 * HOUR : 2 };
+  // A constant runs along the middle, unless that would put negative numbers under a zero.
+  const margin = high - low < 1e-9 && Math.abs(low) >= 1 ? 1 : 0;
+  if (duration) return durationAxis(low - margin, high + margin);
+  // Steps are no finer than values are written, or two labels would read the same.
+  const whole = Math.abs(high) >= 100 || values.every(Number.isInteger);
+  return roundAxis(low - margin, high + margin, whole ? 1 : 0.1);
+}
+
+/** The values at the three gridlines, from the top. */
+export const ticksOf = ({ min, max }: Axis): number[] => [max, (min + max) / 2, min];
+
+/** From 0 at the axis's low end to 1 at its high end. */
+export const shareOf = (value: number, { min, max }: Axis): number =>
+  max > min ? (value - min) / (max - min) : 0.5;

@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { Inset } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { Tappable } from '@/components/tappable';
+import { Text } from '@/components/text';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useToday } from '@/hooks/use-today';
+import { dayText } from '@/services/format';
+
+import { readDay } from './chart-text';
+import type { TimeChartProps } from './chart-types';
+import { LineSwatch } from './line-swatch';
+import type { Plot } from './plot';
+import { useChosenDay, type Cursor } from './use-cursor';
+
+const styles = StyleSheet.create({
+  readout: { paddingTop: 0, paddingBottom: SPACE.sm, paddingHorizontal: 14, gap: SPACE.xxs },
+  day: { minHeight: SIZE.touch, paddingVertical: SPACE.xxs, alignContent: 'center' },
+  action: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  value: { flexShrink: 1, maxWidth: '65%', justifyContent: 'flex-end', rowGap: 0 },
+});
+
+interface Props extends Pick<TimeChartProps, 'dayAction'> {
+  plot: Plot;
+  cursor: Cursor;
+}
+
+/** The chosen day's values and events. With a swatch for each line, it is the legend too. */
+export function ChartReadout({ plot, cursor, dayAction }: Props) {
+  const today = useToday();
+  const { date, lines, bands } = readDay(plot, useChosenDay(cursor, plot));
+  return (
+    <Inset testID="chart-readout" style={styles.readout}>
+      <Row>
+        <Row fill wrap style={styles.day}>
+          <Text variant="strong">{dayText(date, today)}</Text>
+          {bands.map(({ label, hue, icon }, index) => (
+            <Badge key={index} label={label} hue={hue} icon={icon} />
+          ))}
+        </Row>
+        {dayAction && (
+          <Tappable onPress={() => dayAction.onPress(date)} style={styles.action}>
+            <Text variant="label" tone="action">
+              {dayAction.label}
+            </Text>
+            <Icon name="chevron-forward" tone="action" size={16} />
+          </Tappable>
+        )}
+      </Row>
+      {lines.map(({ line, logged, value, note }, index) => (
+        <Row key={index}>
+          <LineSwatch tone={line.hue} dash={line.dash} mark={line.mark} />
+          <Column fill>
+            <Text variant="note">{line.name}</Text>
+          </Column>
+          <Row wrap style={styles.value}>
+            {note !== undefined && (
+              <Text variant="small" tone="supporting">
+                {note}
+              </Text>
+            )}
+            <Text variant={logged ? 'strong' : 'body'} tone={logged ? line.hue : 'supporting'}>
+              {value}
+            </Text>
+          </Row>
+        </Row>
+      ))}
+      {plot.target && (
+        <Row>
+          <LineSwatch tone="supporting" dash="dashed" />
+          <Text variant="note">{plot.target.label}</Text>
+        </Row>
+      )}
+      {bands.map(
+        ({ detail }, index) =>
+          detail !== undefined && (
+            <Text key={index} variant="note" tone="supporting" numberOfLines={2}>
+              {detail}
+            </Text>
+          ),
+      )}
+    </Inset>
+  );
+}

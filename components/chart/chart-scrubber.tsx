@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS } from '@/constants/theme';
+import { addDays } from '@/core/dates';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+import { readDay, spokenDay } from './chart-text';
+import { clamp, columnWidth, dayAt, xOf, yOf, type Frame } from './geometry';
+import type { Plot } from './plot';
+import { scrubInput } from './scrub-input';
+import { chosenDay, useChosenDay, type Cursor } from './use-cursor';
+
+const DOT = 12;
+
+const useStyles = themedStyles((theme) => ({
+  surface: { position: 'absolute', inset: 0, borderRadius: 6 },
+  cursor: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  column: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: 6,
+    opacity: 0.16,
+    backgroundColor: theme.hues.action.ink,
+  },
+  dot: {
+    position: 'absolute',
+    top: -DOT / 2,
+    left: -DOT / 2,
+    width: DOT,
+    height: DOT,
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: theme.panel,
+  },
+}));
+
+interface Props {
+  plot: Plot;
+  frame: Frame;
+  cursor: Cursor;
+}
+
+/** The cursor, under a surface that moves it. To a screen reader it is a slider over the days. */
+export function ChartScrubber({ plot, frame, cursor }: Props) {
+  const styles = useStyles();
+  const { hues } = useTheme();
+  const { t } = useTranslation();
+  const day = useChosenDay(cursor, plot);
+  const reading = readDay(plot, day);
+  const width = clamp(columnWidth(frame), 3, 24);
+
+  const choose = (next: number) =>
+    cursor.setState(addDays(plot.span.from, clamp(next, 0, plot.days - 1)));
+  const input = scrubInput({
+    moveTo: (x) => choose(dayAt(x, frame)),
+    moveBy: (days) => choose(chosenDay(cursor.getState(), plot) + days),
+  });
+
+  return (
+    <>
+      <View style={[styles.cursor, { transform: [{ translateX: xOf(day, frame) }] }]}>
+        <View style={[styles.column, { width, left: -width / 2 }]} />
+        {plot.lines.map(({ values, axis, hue }, index) => {
+          const value = values.get(reading.date);
+          if (value === undefined) return null;
+          const transform = [{ translateY: yOf(value, axis, frame) }];
+          return (
+            <View key={index} style={[styles.dot, { backgroundColor: hues[hue].ink, transform }]} />
+          );
+        })}
+      </View>
+      <View
+        {...input}
+        role="slider"
+        aria-label={t('insight.chart.day')}
+        aria-valuemin={1}
+        aria-valuemax={plot.days}
+        aria-valuenow={day + 1}
+        aria-valuetext={spokenDay(reading)}
+        style={[styles.surface, input.style]}
+      />
+    </>
+  );
+}

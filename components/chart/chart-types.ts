@@ -1,0 +1,58 @@
+import type { HueName, IconName } from '@/constants/theme';
+import type { DailySeries, DateSpan, LocalDate } from '@/core/dates';
+
+export type Dash = 'solid' | 'dashed' | 'dotted';
+
+/** What an axis measures. */
+export interface Quantity {
+  name: string;
+  hue: HueName;
+  /** A value with its unit. */
+  format: (value: number) => string;
+  /** A short form for the axis. Without it, a `format` that runs long gives way to the number. */
+  formatTick?: (value: number) => string;
+  /** The ends of a scale, which the axis shows whatever was logged. */
+  bounds?: { min: number; max: number };
+  /** The values are minutes, so the axis steps by hours. */
+  duration?: boolean;
+}
+
+export interface ChartLine extends Quantity {
+  /** Days outside the chart's span are ignored. */
+  values: DailySeries;
+  /** A `line` breaks at each blank day, a `trend` bridges them, and `dots` are not joined. */
+  mark?: 'line' | 'trend' | 'dots';
+  dash?: Dash;
+  /** What the readout says of a day, where that is not simply the value drawn. */
+  describe?: (date: LocalDate) => { value: string | null; note?: string };
+}
+
+export interface ChartBand extends DateSpan {
+  label: string;
+  hue: HueName;
+  icon?: IconName;
+  /** A line more for the readout, such as an event's note. */
+  detail?: string;
+}
+
+export interface TimeChartProps {
+  span: DateSpan;
+  lines: readonly ChartLine[];
+  /** One axis for all the lines, labelled as the first. Otherwise each has its own. */
+  sharedAxis?: boolean;
+  /** A dashed rule on the first line's axis. */
+  target?: { value: number; label: string };
+  bands?: readonly ChartBand[];
+  /** A button in the readout that acts on the chosen day. */
+  dayAction?: { label: string; onPress: (date: LocalDate) => void };
+}
+
+export interface SparklineProps {
+  values: DailySeries;
+  span: DateSpan;
+  hue: HueName;
+  /** Joins the values across blank days. */
+  bridgeGaps?: boolean;
+  width?: number;
+  height?: number;
+}
