@@ -1,1 +1,3 @@
-export const MoreScreen = () => null;
+import { deferredScreen } from '@/components/deferred';
+
+export const MoreScreen = deferredScreen(async () => (await import('./more-screen')).MoreScreen);

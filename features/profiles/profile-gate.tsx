@@ -1,20 +1,43 @@
-import type { ReactNode } from 'react';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useGlobalSearchParams } from 'expo-router';
+import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 
-import { deferredScreen } from '@/components/deferred';
-import { ProfileContext } from '@/hooks/use-profile';
-import { useProfiles } from '@/hooks/use-records';
+import { ProfileAccessContext } from './profile-access';
+import { FirstRunScreen, WelcomePicker } from './profile-deferred';
+import { ProfileScope } from './profile-scope';
+import { useOpenProfile } from './use-open-profile';
 
-const FirstRunScreen = deferredScreen(
-  async () => (await import('./first-run-screen')).FirstRunScreen,
-);
+/** Forgets every screen and parameter behind the gate, which leaves Today. */
+function ForgetScreens({ onDone }: { onDone: () => void }) {
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+  const forget = useEffectEvent(() => {
+    navigation.dispatch(CommonActions.reset({ routes: [{ key, name }] }));
+    onDone();
+  });
+  useLayoutEffect(() => forget(), []);
+  return null;
+}
 
-/** Renders its children only for an open profile, and anew for each. */
+/** Renders its children only for an open, unlocked profile, and anew for each. */
 export function ProfileGate({ children }: { children: ReactNode }) {
-  const [profile] = useProfiles();
-  if (!profile) return <FirstRunScreen />;
+  const linkedId = useGlobalSearchParams<{ profile?: string }>().profile;
+  const { profile, access, hasProfiles, locked } = useOpenProfile(linkedId);
+  const [screensOwner, setScreensOwner] = useState<string>();
+  if (profile && !screensOwner) setScreensOwner(profile.id);
+
+  if (!hasProfiles) return <FirstRunScreen />;
   return (
-    <ProfileContext key={profile.id} value={profile}>
-      {children}
-    </ProfileContext>
+    <ProfileAccessContext value={access}>
+      {!profile ? (
+        <WelcomePicker />
+      ) : screensOwner === profile.id ? (
+        <ProfileScope key={profile.id} profile={profile} locked={locked}>
+          {children}
+        </ProfileScope>
+      ) : (
+        <ForgetScreens key={profile.id} onDone={() => setScreensOwner(profile.id)} />
+      )}
+    </ProfileAccessContext>
   );
 }

@@ -1,1 +1,82 @@
-export const sync = {};
+const kept = {
+  text_zero: 'What you log is kept on this device.',
+  text_one: '1 change is kept here and will be sent later.',
+  text_other: '{{number}} changes are kept here and will be sent later.',
+};
+
+export const sync = {
+  title: 'Sync',
+  now: 'Sync now',
+  lastSync: 'Last synced',
+  never: 'Not yet',
+  moment: '{{day}}, {{time}}',
+  about:
+    'Every change is saved on this device first, then sent to your account whenever there is a connection.',
+  states: {
+    done: { title: 'Up to date', text: 'Everything on this device is in your account too.' },
+    sending: {
+      title: 'Sending your changes',
+      text_one: '1 change is on its way.',
+      text_other: '{{number}} changes are on their way.',
+    },
+    fetching: {
+      title: 'Fetching your history',
+      text: 'About {{number}} to go. You can log meanwhile.',
+    },
+    offline: { title: "You're offline", ...kept },
+    failed: { title: 'Sync will try again soon', ...kept },
+    refused: {
+      title_one: '1 change was not accepted',
+      title_other: '{{number}} changes were not accepted',
+      text_one: 'It is only on this device for now.',
+      text_other: 'They are only on this device for now.',
+    },
+  },
+  kinds: {
+    profile: 'Profile',
+    metric: 'Metric',
+    event: 'Event',
+    habit: 'Habit',
+    measurementType: 'Measurement type',
+    goal: 'Goal',
+    comparison: 'Saved comparison',
+    fileImport: 'Imported file',
+    experiment: 'Experiment',
+    entry: 'Entry',
+    habitCheck: 'Habit tick',
+    measurement: 'Measurement',
+    workout: 'Workout',
+    workoutTarget: 'Target pace',
+    other: 'Record',
+  },
+  deletion: 'Deletion',
+  reasons: {
+    invalid: 'The server did not accept it. {{why}}',
+    invalidField: 'The server did not accept its {{field}}. {{why}}',
+    not_yours: 'It belongs to another account.',
+    read_only: 'It came from a connected service, so it cannot be changed here.',
+    parent_missing: 'Its metric, habit or profile was deleted, or has not reached the server.',
+    moved: 'It cannot move to another month or profile. Discard this and add it again.',
+  },
+  retry_one: 'Try again',
+  retry_other: 'Try all again',
+  discard_one: 'Discard',
+  discard_other: 'Discard all',
+  discardTitle_one: 'Discard this change?',
+  discardTitle_other: 'Discard {{number}} changes?',
+  discardText: 'This device goes back to what your account holds.',
+  andMore: 'And {{number}} more.',
+  elsewhere_one: '1 change is in another profile',
+  elsewhere_other: '{{number}} changes are in other profiles',
+  elsewhereText: 'Open this page there to see why.',
+  signOut: {
+    action: 'Sign out',
+    anyway: 'Sign out anyway',
+    title: 'Sign out of this device?',
+    text: 'Your journal is removed from this device and stays safe in the account of {{email}}.',
+    unsent_one: '1 change has not been sent',
+    unsent_other: '{{number}} changes have not been sent',
+    unsentText:
+      'So that nothing is lost, your journal stays on this device until you sign in here as {{email}} again.',
+  },
+};

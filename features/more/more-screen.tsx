@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/avatar';
+import { HeroCard } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
+import { Screen } from '@/components/screen';
+import { Tappable } from '@/components/tappable';
+import { Text } from '@/components/text';
+import type { HueName, IconName } from '@/constants/theme';
+import { PremiumStatusRow } from '@/features/premium';
+import { useProfile } from '@/hooks/use-profile';
+import { useSlots } from '@/hooks/use-slots';
+
+const LINKS = {
+  metrics: { icon: 'options', hue: 'teal' },
+  habits: { icon: 'checkmark-done', hue: 'done' },
+  experiments: { icon: 'flask', hue: 'plum' },
+  events: { icon: 'calendar', hue: 'energy' },
+  workouts: { icon: 'barbell', hue: 'mood' },
+  connections: { icon: 'link', hue: 'water' },
+  settings: { icon: 'settings', hue: 'slate' },
+} satisfies Record<string, { icon: IconName; hue: HueName }>;
+
+function LinkRow({ to }: { to: keyof typeof LINKS }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...LINKS[to]}
+      title={t(`more.links.${to}.title`)}
+      note={t(`more.links.${to}.note`)}
+      onPress={() => router.push(`/${to}`)}
+    />
+  );
+}
+
+function ProfileHeader() {
+  const { t } = useTranslation();
+  const { name } = useProfile();
+  return (
+    <Tappable onPress={() => router.push('/profiles')}>
+      <HeroCard>
+        <Row gap="sm">
+          <Avatar name={name} size={60} />
+          <Column fill>
+            <Text variant="title">{name}</Text>
+            <Text variant="label" tone="action">
+              {t('more.profiles')}
+            </Text>
+          </Column>
+          <Icon name="swap-horizontal" tone="action" size={22} />
+        </Row>
+      </HeroCard>
+    </Tappable>
+  );
+}
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const { MoreFooter } = useSlots();
+  return (
+    <Screen tab title={t('common.tabs.more')}>
+      <ProfileHeader />
+      <RowGroup title={t('more.journal')}>
+        <LinkRow to="metrics" />
+        <LinkRow to="habits" />
+        <LinkRow to="experiments" />
+        <LinkRow to="events" />
+      </RowGroup>
+      <RowGroup title={t('more.training')}>
+        <LinkRow to="workouts" />
+        <LinkRow to="connections" />
+      </RowGroup>
+      <RowGroup title={t('more.account')}>
+        <PremiumStatusRow />
+        <LinkRow to="settings" />
+      </RowGroup>
+      {MoreFooter && <MoreFooter />}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+export { EditProfileScreen } from './edit-profile-screen';
+export { FirstRunScreen } from './first-run-screen';
+export { LockScreen } from './lock-screen';
+export { NewProfileScreen } from './new-profile-screen';
+export { PinCheckSheet } from './pin-check-sheet';
+export { PinSettingsRow } from './pin-settings-row';
+export { ProfilesScreen, WelcomePicker } from './profiles-screen';
