@@ -17,11 +17,18 @@ export interface Series {
   bounds?: { min: number; max: number };
   /** A running total: today's value is not final, so comparisons end yesterday. */
   unfinishedToday: boolean;
+  /** Not in use, as a disabled metric is, so it is offered only where it has values. */
+  dormant?: boolean;
   /** A value, a mean or a difference, with its unit. */
   format: (value: number) => string;
+  /** A short form for a chart's axis, where the bare number would not do. */
+  formatTick?: (value: number) => string;
   /** In the unit that `format` shows, oldest first, sick days included. */
   values: DailySeries;
 }
 
-/** The hook through which a feature offers the open profile's series, with values for a span. */
+/**
+ * The hook through which a feature offers the open profile's series, with values for a span.
+ * It gives the same series for any span, so that a chosen one outlasts a period without values.
+ */
 export type UseSeries = (span: DateSpan) => Loadable & { series: readonly Series[] };
