@@ -10,6 +10,7 @@ import { connectionRoutes } from './connections/routes';
 import type { App, OutsideWorld, Routes, ServerContext } from './context';
 import { migrateDatabase, openDatabase } from './db';
 import { exportRoutes } from './export/routes';
+import { healthRoutes } from './health/routes';
 import { answerError } from './http/errors';
 import { logSerializers } from './http/logging';
 import { protect } from './http/protection';
@@ -21,6 +22,7 @@ import { ensureEpoch } from './sync/epoch';
 import { syncRoutes } from './sync/routes';
 
 const RESOURCES: Routes[] = [
+  healthRoutes,
   authRoutes,
   passkeyRoutes,
   accountRoutes,
