@@ -1,25 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { showToast } from '@/services/toasts';
 
 import { useProfile } from './use-profile';
 import { useSession } from './use-session';
 
-/** State that this device remembers for the open profile. It is not synced. */
+/** State that this device remembers for the open profile, shared by name. It is not synced. */
 export function usePreference<T>(name: string, initial: T): [T, (value: T) => void] {
   const { journal } = useSession();
   const { t } = useTranslation();
   const profileId = useProfile().id;
-  const [value, setValue] = useState(
-    () => (journal.preference(profileId, name) as T | undefined) ?? initial,
+  const saved = useStore(
+    journal.documents.cache,
+    () => journal.preference(profileId, name) as T | undefined,
   );
+  // The caller sees its own change at once, without waiting for storage.
+  const [unsaved, setUnsaved] = useState<{ value: T } | null>(null);
 
-  const remember = (next: T) => {
-    setValue(next);
-    journal
-      .setPreference(profileId, name, next)
-      .catch(() => showToast({ text: t('common.errors.notSaved'), failure: true }));
+  const remember = (value: T) => {
+    const change = { value };
+    setUnsaved(change);
+    journal.setPreference(profileId, name, value).then(
+      () => setUnsaved((latest) => (latest === change ? null : latest)),
+      () => showToast({ text: t('common.errors.notSaved'), failure: true }),
+    );
   };
-  return [value, remember];
+  return [unsaved ? unsaved.value : saved === undefined ? initial : saved, remember];
 }

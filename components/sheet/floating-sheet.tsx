@@ -12,6 +12,7 @@ import { Notice } from '@/components/notice';
 import { Heading, Text } from '@/components/text';
 import { InputContext } from '@/components/text-field';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useCovered } from '@/hooks/use-covered';
 import { themedStyles } from '@/hooks/use-theme';
 import { toasts } from '@/services/toasts';
 
@@ -75,6 +76,8 @@ export function FloatingSheet({ title, text, closeLabel, onClose, children }: Sh
   const { height } = useWindowDimensions();
   const top = insets.top + SPACE.lg;
   const bottom = insets.bottom + SPACE.sm;
+  // A modal would show above the PIN lock.
+  if (useCovered()) return null;
 
   return (
     <Modal

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { pause } from '@/services/pause';
+
 import type { Peers } from './peers';
 import type { KeyFilter } from './shards';
 import { entriesFor, isPartKey, readTexts, type KeyValueStorage } from './storage';
@@ -22,6 +24,17 @@ export interface DocumentTransaction {
 }
 
 const REMOVED = 'null';
+const VALUES_BETWEEN_PAUSES = 6;
+
+/** Maps over stored values. Years of them take long, so the screen gets a turn now and then. */
+async function mapInSlices<Item, Result>(items: Iterable<Item>, convert: (item: Item) => Result) {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.length > 0 && results.length % VALUES_BETWEEN_PAUSES === 0) await pause();
+    results.push(convert(item));
+  }
+  return results;
+}
 
 /** JSON values over key-value storage, with a cache that shows only what has been saved. */
 export function createDocuments(storage: KeyValueStorage, peers: Peers) {
@@ -112,9 +125,12 @@ export function createDocuments(storage: KeyValueStorage, peers: Peers) {
   });
 
   async function commit(before: Map<string, string | null>, changed: Map<string, unknown>) {
-    const updates = [...changed]
-      .map(([key, value]) => ({ key, value, text: JSON.stringify(value ?? null) }))
-      .filter(({ key, text }) => text !== (before.get(key) ?? REMOVED));
+    const texts = await mapInSlices(changed, ([key, value]) => ({
+      key,
+      value,
+      text: JSON.stringify(value ?? null),
+    }));
+    const updates = texts.filter(({ key, text }) => text !== (before.get(key) ?? REMOVED));
     if (updates.length === 0) return;
 
     // One setMany is all or nothing, so what is to go is blanked there and tidied away after.
@@ -153,13 +169,14 @@ export function createDocuments(storage: KeyValueStorage, peers: Peers) {
         const changed = new Map<string, unknown>();
         const result = await task({
           async get(keys) {
-            for (const [key, text] of await readTexts(
+            const texts = await readTexts(
               storage,
               keys.filter((key) => !seen.has(key)),
-            )) {
+            );
+            await mapInSlices(texts, ([key, text]) => {
               seen.set(key, parse(key, text));
               before.set(key, text);
-            }
+            });
             return keys.map((key) => seen.get(key));
           },
           set(key, value) {

@@ -1,6 +1,7 @@
 import { addDays, localDateOf, monthOf, type DateSpan } from '@/core/dates';
 import { remove, type Edit, type RecordType, type Row } from '@/core/records';
 import { stamped } from '@/core/sync';
+import { pause } from '@/services/pause';
 
 import { createDocuments } from './documents';
 import { asMeta, asPreferences, META_KEY, PREFERENCES_KEY, STORE_FORMAT } from './meta';
@@ -29,6 +30,7 @@ export type Edits = readonly Edit[] | ((read: ReadRecords) => Promise<readonly E
 export class NewerFormatError extends Error {}
 
 const DAYS_LOADED_AT_START = 7;
+const EDITS_BETWEEN_PAUSES = 4000;
 
 const reader =
   (rows: RowTransaction): ReadRecords =>
@@ -75,7 +77,8 @@ export async function openJournal({ storage, peers, now, newId }: JournalWorld) 
             mutationId: newId(),
           };
           const undo: Edit[] = [];
-          for (const edit of list) {
+          for (const [index, edit] of list.entries()) {
+            if (index % EDITS_BETWEEN_PAUSES === EDITS_BETWEEN_PAUSES - 1) await pause();
             if (rows.isOfDeletedProfile(edit)) continue;
             const previous = rows.find(edit)?.row;
             undo.push(previous ? { type: edit.type, row: previous } : remove(edit.type, edit.row));
