@@ -1,11 +1,10 @@
 import type { Lap, PaceBand, UnitSystem } from '@/core/schemas';
+import { METRES_PER_MILE } from '@/core/units';
 
 import { total } from './arithmetic';
 
-export const MILE_M = 1609.344;
-
 /** The kilometre or the mile, in metres. */
-export const paceUnitM = (units: UnitSystem): number => (units === 'imperial' ? MILE_M : 1000);
+export const paceUnitM = (units: UnitSystem): number => (units === 'imperial' ? METRES_PER_MILE : 1000);
 
 /** Whole seconds per kilometre or mile, as a screen shows them. */
 export const paceIn = (units: UnitSystem, sPerKm: number): number =>

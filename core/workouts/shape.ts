@@ -1,5 +1,7 @@
+import { METRES_PER_MILE } from '@/core/units';
+
 import { average, isNear, middle } from './arithmetic';
-import { MILE_M, type Stretch } from './pace';
+import type { Stretch } from './pace';
 
 /** How a rep or a rest was meant: so many metres, or so many seconds. */
 export interface Length {
@@ -22,7 +24,7 @@ function roundDistance(metres: number): number {
   const metric = (metres < 175 ? [50] : metres < 1000 ? [100] : [200, 500])
     .map((step) => toStep(metres, step))
     .reduce((a, b) => (Math.abs(a - metres) <= Math.abs(b - metres) ? a : b));
-  const miles = toStep(metres, MILE_M);
+  const miles = toStep(metres, METRES_PER_MILE);
   return isNear(miles, metres, 0.003) ? miles : metric;
 }
 
