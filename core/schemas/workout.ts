@@ -11,6 +11,9 @@ import {
   text,
 } from './fields';
 
+/** The most laps, or gym sets, in one workout. */
+export const MAX_LAPS = 1000;
+
 const size = amount.min(0);
 const heartRate = z.int().min(1).max(300);
 
@@ -54,12 +57,12 @@ export const workoutSchema = profileRecord.extend({
   durationS: z.int32().min(0),
   distanceM: size.nullable(),
   avgHr: heartRate.nullable(),
-  intervals: z.array(lapSchema).max(1000),
+  intervals: z.array(lapSchema).max(MAX_LAPS),
   hrZonesS: z.array(size).length(5).nullable(),
   belowZonesS: size.nullable(),
   /** Each zone's lower limit in beats per minute. */
   hrZoneFloors: z.array(size).length(5).nullable(),
-  sets: z.array(gymSetSchema).max(1000).nullable(),
+  sets: z.array(gymSetSchema).max(MAX_LAPS).nullable(),
   deviceName: text(120).nullable(),
 });
 export type Workout = z.infer<typeof workoutSchema>;

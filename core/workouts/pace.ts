@@ -4,7 +4,8 @@ import { METRES_PER_MILE } from '@/core/units';
 import { total } from './arithmetic';
 
 /** The kilometre or the mile, in metres. */
-export const paceUnitM = (units: UnitSystem): number => (units === 'imperial' ? METRES_PER_MILE : 1000);
+export const paceUnitM = (units: UnitSystem): number =>
+  units === 'imperial' ? METRES_PER_MILE : 1000;
 
 /** Whole seconds per kilometre or mile, as a screen shows them. */
 export const paceIn = (units: UnitSystem, sPerKm: number): number =>
