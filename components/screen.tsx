@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/theme';
@@ -40,10 +40,11 @@ interface Props {
   backdrop?: ReactNode;
   /** The children scroll by themselves, as a long list does, and set their own gutter. */
   fixed?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({ title, tab, actions, backdrop, fixed, children }: Props) {
+export function Screen({ title, tab, actions, backdrop, fixed, scrollRef, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -77,6 +78,7 @@ export function Screen({ title, tab, actions, backdrop, fixed, children }: Props
         <Column fill>{children}</Column>
       ) : (
         <FormScrollView
+          ref={scrollRef}
           bottomOffset={SIZE.control}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
