@@ -19,3 +19,6 @@ export function sickDays(events: readonly Dated[], span: DateSpan): ReadonlySet<
     }),
   );
 }
+
+export const latestFirst = <Event extends Dated>(events: readonly Event[]): Event[] =>
+  [...events].sort((a, b) => b.startDate.localeCompare(a.startDate));

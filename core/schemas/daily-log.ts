@@ -2,6 +2,16 @@ import { z } from 'zod';
 
 import { amount, id, localDate, profileRecord, requiredText, source, text } from './fields';
 
+interface Scaled {
+  kind: string;
+  scaleMin: number | null;
+  scaleMax: number | null;
+}
+
+export const hasOrderedScale = ({ kind, scaleMin, scaleMax }: Scaled): boolean =>
+  kind !== 'scale' || (scaleMin !== null && scaleMax !== null && scaleMin < scaleMax);
+export const SCALE_ORDER_ISSUE = { path: ['scaleMax'], error: 'scaleOrder' };
+
 export const metricSchema = profileRecord
   .extend({
     key: requiredText(60),
@@ -14,11 +24,7 @@ export const metricSchema = profileRecord
     builtIn: z.boolean(),
     enabled: z.boolean(),
   })
-  .refine(
-    ({ kind, scaleMin, scaleMax }) =>
-      kind !== 'scale' || (scaleMin !== null && scaleMax !== null && scaleMin < scaleMax),
-    { path: ['scaleMax'], error: 'scaleOrder' },
-  );
+  .refine(hasOrderedScale, SCALE_ORDER_ISSUE);
 export type Metric = z.infer<typeof metricSchema>;
 
 export const entrySchema = profileRecord.extend({
@@ -35,6 +41,10 @@ export const entrySchema = profileRecord.extend({
 });
 export type Entry = z.infer<typeof entrySchema>;
 
+export const hasOrderedDates = (event: { startDate: string; endDate: string }): boolean =>
+  event.startDate <= event.endDate;
+export const DATE_ORDER_ISSUE = { path: ['endDate'], error: 'dateOrder' };
+
 export const eventSchema = profileRecord
   .extend({
     type: z.enum(['illness', 'travel', 'other']),
@@ -42,5 +52,5 @@ export const eventSchema = profileRecord
     endDate: localDate,
     note: text(1000).nullable(),
   })
-  .refine((event) => event.startDate <= event.endDate, { path: ['endDate'], error: 'dateOrder' });
+  .refine(hasOrderedDates, DATE_ORDER_ISSUE);
 export type JournalEvent = z.infer<typeof eventSchema>;

@@ -1,5 +1,6 @@
 import type { HueName, IconName } from '@/constants/theme';
-import { builtInKeyOf, type BuiltInKey, type MetricDef } from '@/core/metrics';
+import { builtInKeyOf, shownUnit, type BuiltInKey, type MetricDef } from '@/core/metrics';
+import type { UnitSystem } from '@/core/schemas';
 import { durationText, numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
@@ -47,8 +48,25 @@ export function metricName(metric: MetricDef): string {
   return key ? i18n.t(`metrics.names.${key}`) : metric.name;
 }
 
-export function metricValueText(metric: MetricDef, value: number): string {
-  if (metric.kind === 'duration') return durationText(value);
-  const text = numberText(value, Math.abs(value) < 100 ? 1 : 0);
-  return metric.unit ? i18n.t('common.withUnit', { value: text, unit: metric.unit }) : text;
+function decimalsFor(metric: MetricDef, shown: number): number {
+  // The size of a custom number says nothing of its precision: 101.3 °F, 0.125 mg.
+  if (!metric.builtIn && metric.kind === 'number') return Math.abs(shown) < 1 ? 3 : 2;
+  return Math.abs(shown) < 100 ? 1 : 0;
+}
+
+/** A stored value, in the unit that the profile reads. */
+export function metricValueText(
+  metric: MetricDef,
+  stored: number,
+  system: UnitSystem = 'metric',
+): string {
+  if (metric.kind === 'duration') return durationText(stored);
+  const unit = shownUnit(metric, system);
+  const shown = stored / unit.size;
+  const value = numberText(shown, decimalsFor(metric, shown));
+  const key = builtInKeyOf(metric);
+  if (key === 'meals' || key === 'alcohol' || key === 'steps') {
+    return i18n.t(`metrics.counted.${key}`, { count: Math.abs(Number(shown.toFixed(1))), value });
+  }
+  return unit.name ? i18n.t('common.withUnit', { value, unit: unit.name }) : value;
 }

@@ -1,31 +1,43 @@
 import { groupBy } from '@/core/collections';
-import { dailySeries } from '@/core/metrics';
+import {
+  dailySeries,
+  scaleBounds,
+  shownUnit,
+  type EntryDraft,
+  type MetricDef,
+} from '@/core/metrics';
+import type { UnitSystem } from '@/core/schemas';
 import type { Series, UseSeries } from '@/hooks/series';
+import { useProfile } from '@/hooks/use-profile';
 import { useRecords } from '@/hooks/use-records';
 
 import { metricLook, metricName, metricValueText } from './metric-display';
 import { useMetrics } from './use-metrics';
 
+function seriesOf(metric: MetricDef, entries: readonly EntryDraft[], system: UnitSystem): Series {
+  const { size } = shownUnit(metric, system);
+  const stored = dailySeries(metric, entries);
+  return {
+    id: `metric:${metric.builtIn ? metric.key : metric.id}`,
+    group: 'metric',
+    name: metricName(metric),
+    ...metricLook(metric),
+    kind: metric.kind,
+    bounds: scaleBounds(metric),
+    unfinishedToday: metric.aggregation === 'sum',
+    format: (value) => metricValueText(metric, value * size, system),
+    values: size === 1 ? stored : new Map([...stored].map(([date, value]) => [date, value / size])),
+  };
+}
+
 export const useMetricSeries: UseSeries = (span) => {
   const metrics = useMetrics();
+  const { unitSystem } = useProfile();
   const { rows, status, retry } = useRecords('entry', span);
   const byMetric = groupBy(rows, (entry) => entry.metricId);
 
   const series = metrics
     .filter((metric) => metric.enabled || byMetric.has(metric.id))
-    .map((metric): Series => ({
-      id: `metric:${metric.builtIn ? metric.key : metric.id}`,
-      group: 'metric',
-      name: metricName(metric),
-      ...metricLook(metric),
-      kind: metric.kind,
-      bounds:
-        metric.scaleMin !== null && metric.scaleMax !== null
-          ? { min: metric.scaleMin, max: metric.scaleMax }
-          : undefined,
-      unfinishedToday: metric.aggregation === 'sum',
-      format: (value) => metricValueText(metric, value),
-      values: dailySeries(metric, byMetric.get(metric.id) ?? []),
-    }));
+    .map((metric) => seriesOf(metric, byMetric.get(metric.id) ?? [], unitSystem));
   return { series, status, retry };
 };

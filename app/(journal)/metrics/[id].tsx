@@ -1,0 +1,1 @@
+export { MetricEditorScreen as default } from '@/features/metrics';
