@@ -1,1 +1,21 @@
-export const events = {};
+export const events = {
+  title: 'Events',
+  types: { illness: 'Illness', travel: 'Travel', other: 'Other' },
+  when_one: '{{span}}',
+  when_other: '{{span}} · {{count}} days',
+  add: 'Add event',
+  addFirst: 'Add your first event',
+  older: 'Show older events',
+  emptyTitle: 'No events yet',
+  emptyText: 'Mark an illness, a trip or anything else that explains an unusual stretch of days.',
+  newTitle: 'New event',
+  editTitle: 'Edit event',
+  type: 'Type',
+  illnessHint: 'Sick days are left out of your trends unless you include them.',
+  otherHint: 'These days still count in your trends.',
+  start: 'Start date',
+  end: 'End date',
+  note: 'Note (optional)',
+  delete: 'Delete event',
+  deleted: 'Event deleted',
+};
