@@ -15,9 +15,16 @@ import { useShownDate } from './use-shown-date';
 const DAYS = 7;
 
 const useStyles = themedStyles((theme) => ({
-  strip: { flexDirection: 'row', marginTop: -SPACE.xxs },
-  widened: { marginHorizontal: -14 },
-  day: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs, borderRadius: RADIUS.inset },
+  strip: {
+    flexDirection: 'row',
+    marginTop: -SPACE.xxs,
+    padding: SPACE.xxs,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.panel,
+    boxShadow: theme.depth.resting,
+  },
+  widened: { marginHorizontal: -SPACE.gutter, borderRadius: 0 },
+  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.card - SPACE.xxs },
   selected: { backgroundColor: theme.hues.action.ink },
   dot: { width: 5, height: 5, marginTop: 2, borderRadius: RADIUS.round },
   logged: { backgroundColor: theme.hues.done.ink },

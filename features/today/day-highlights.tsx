@@ -10,6 +10,7 @@ import { builtInKeyOf, scaleBounds, type BuiltInKey, type MetricDef } from '@/co
 import { metricLook, metricName } from '@/features/metrics';
 import { useProfile } from '@/hooks/use-profile';
 import { useTheme } from '@/hooks/use-theme';
+import { numberText } from '@/services/format';
 
 import { dayValueText } from './day-value-text';
 import { useWeekSeries } from './use-week-series';
@@ -32,7 +33,10 @@ function Highlight({ metric, date }: { metric: MetricDef; date: LocalDate }) {
   const value = week.get(date);
   const top = scaleBounds(metric)?.max ?? Math.max(...week.values());
   const progress = value !== undefined && value > 0 && top > 0 ? value / top : 0;
-  const text = value === undefined ? t('today.blank') : dayValueText(metric, value, unitSystem);
+  const textOf = (logged: number) =>
+    builtInKeyOf(metric) === 'steps'
+      ? numberText(logged, 0)
+      : dayValueText(metric, logged, unitSystem);
 
   return (
     <Column fill gap="xxs">
@@ -43,7 +47,7 @@ function Highlight({ metric, date }: { metric: MetricDef; date: LocalDate }) {
         </Text>
       </Row>
       <Text variant="label" style={styles.value}>
-        {text}
+        {value === undefined ? t('today.blank') : textOf(value)}
       </Text>
       <View aria-hidden>
         <ProgressTrack label={metricName(metric)} progress={progress} hue={hue} height={4} />

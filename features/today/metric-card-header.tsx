@@ -6,7 +6,8 @@ import { Icon, IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Tappable } from '@/components/tappable';
 import { Heading, Text } from '@/components/text';
-import { builtInKeyOf, type DayValue, type MetricDef } from '@/core/metrics';
+import { builtInKeyOf, shownUnit, type DayValue, type MetricDef } from '@/core/metrics';
+import type { UnitSystem } from '@/core/schemas';
 import { metricLook, metricName } from '@/features/metrics';
 import { useProfile } from '@/hooks/use-profile';
 import { i18n } from '@/services/i18n';
@@ -14,13 +15,20 @@ import { i18n } from '@/services/i18n';
 import { dayValueText, ratingWord } from './day-value-text';
 
 const styles = StyleSheet.create({
-  header: { gap: 0, justifyContent: 'flex-end' },
+  header: { gap: 0, minHeight: 50, justifyContent: 'flex-end' },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingVertical: 2 },
   value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
 });
 
-function captionOf(metric: MetricDef, shown: DayValue | null): string | undefined {
-  if (!shown) return builtInKeyOf(metric) === 'caffeine' ? i18n.t('today.caffeineHint') : undefined;
+/** What the bare amounts on the pills mean, until a value shows the unit. */
+function hintOf(metric: MetricDef, system: UnitSystem): string | undefined {
+  const key = builtInKeyOf(metric);
+  const unit = shownUnit(metric, system).name;
+  if (key === 'caffeine') return i18n.t('today.caffeineHint');
+  return unit && (key === 'water' || !key) ? i18n.t('metrics.list.inUnit', { unit }) : undefined;
+}
+
+function captionOf(metric: MetricDef, shown: DayValue): string | undefined {
   if (shown.source === 'manual') return ratingWord(metric, shown.value);
   return i18n.t(shown.source === 'file_import' ? 'today.imported' : 'today.synced');
 }
@@ -58,11 +66,14 @@ export function MetricCardHeader({ metric, shown, onUndo, onEdit }: Props) {
 
   return (
     <Row wrap style={styles.header}>
-      <Title metric={metric} caption={captionOf(metric, shown)} />
+      <Title
+        metric={metric}
+        caption={shown ? captionOf(metric, shown) : hintOf(metric, unitSystem)}
+      />
       {onUndo && (
         <IconButton
           plain
-          icon="arrow-undo-outline"
+          icon="arrow-undo"
           tone="supporting"
           label={t('today.undo', { name })}
           onPress={onUndo}
