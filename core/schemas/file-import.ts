@@ -10,7 +10,7 @@ export const fileImportSchema = profileRecord.extend({
   readings: z.int32().min(0),
   firstDate: localDate,
   lastDate: localDate,
-  /** The metrics and measurement types that it created or switched on. */
+  /** The metrics and measurement types that it created. */
   definitionIds: z.array(id).max(1000),
   /** What earlier imports held, where this one put another value. */
   replaced: z

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { UNKNOWN_MIME_TYPE, type Files } from './types';
+import { UNKNOWN_MIME_TYPE, type Files, type PickedFile } from './types';
 
 const SHARED_FOLDER = 'Shared';
 /** Where expo-document-picker puts its copies. */
@@ -13,21 +13,38 @@ function deleteFromCache(folder: string) {
   if (directory.exists) directory.delete();
 }
 
+interface CachedCopy {
+  uri: string;
+  name: string;
+  mimeType?: string;
+  size?: number;
+}
+
+/** A file that a picker has copied into the cache. */
+export function pickedFileAt({
+  uri,
+  name,
+  size,
+  mimeType = UNKNOWN_MIME_TYPE,
+}: CachedCopy): PickedFile {
+  const file = new File(uri);
+  return {
+    name,
+    mimeType,
+    size: size ?? file.size,
+    readBytes: () => file.bytes(),
+    // React Native uploads a file from its address, which the DOM's types do not allow for.
+    appendTo: (form, field) => form.append(field, { uri, name, type: mimeType } as unknown as Blob),
+    discard() {
+      if (file.exists) file.delete();
+    },
+  };
+}
+
 export const files: Files = {
   async pick({ mimeTypes } = {}) {
     const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
-    if (!asset) return null;
-    const { uri, name } = asset;
-    const mimeType = asset.mimeType ?? UNKNOWN_MIME_TYPE;
-    return {
-      name,
-      mimeType,
-      size: asset.size ?? new File(uri).size,
-      readBytes: () => new File(uri).bytes(),
-      // React Native uploads a file from its address, which the DOM's types do not allow for.
-      appendTo: (form, field) =>
-        form.append(field, { uri, name, type: mimeType } as unknown as Blob),
-    };
+    return asset ? pickedFileAt(asset) : null;
   },
 
   async share({ name, mimeType, bytes }) {

@@ -19,6 +19,7 @@ export const files: Files = {
       mimeType: file.type || UNKNOWN_MIME_TYPE,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
       appendTo: (form, field) => form.append(field, file, file.name),
+      discard: () => {},
     };
   },
 

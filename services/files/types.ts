@@ -6,6 +6,8 @@ export interface PickedFile {
   mimeType: string;
   readBytes: () => Promise<Uint8Array<ArrayBuffer>>;
   appendTo: (form: FormData, field: string) => void;
+  /** Deletes a phone's cached copy, after which the file can no longer be read. */
+  discard: () => void;
 }
 
 export interface PickOptions {
