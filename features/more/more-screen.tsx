@@ -6,14 +6,17 @@ import { HeroCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import type { HueName, IconName } from '@/constants/theme';
 import { PremiumStatusRow } from '@/features/premium';
+import { recentPinResetText } from '@/features/profiles';
 import { useProfile } from '@/hooks/use-profile';
 import { useSlots } from '@/hooks/use-slots';
+import { useToday } from '@/hooks/use-today';
 
 const LINKS = {
   metrics: { icon: 'options', hue: 'teal' },
@@ -61,9 +64,11 @@ function ProfileHeader() {
 export function MoreScreen() {
   const { t } = useTranslation();
   const { MoreFooter } = useSlots();
+  const wasReset = recentPinResetText(useProfile(), useToday());
   return (
     <Screen tab title={t('common.tabs.more')}>
       <ProfileHeader />
+      {wasReset && <Notice kind="caution" title={wasReset} />}
       <RowGroup title={t('more.journal')}>
         <LinkRow to="metrics" />
         <LinkRow to="habits" />

@@ -1,7 +1,9 @@
+export { recentPinResetText } from './pin-reset-text';
 export {
   EditProfileScreen,
   NewProfileScreen,
   PinCheckSheet,
+  PinResetScreen,
   PinSettingsRow,
   ProfilesScreen,
 } from './profile-deferred';

@@ -7,14 +7,17 @@ import { Button } from '@/components/button';
 import { HeroCard } from '@/components/card';
 import { CircleBackdrop } from '@/components/circle-backdrop';
 import { Column } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Heading, Text } from '@/components/text';
 import { SPACE } from '@/constants/theme';
 import type { Profile } from '@/core/schemas';
 import { SignOutButton } from '@/features/sync';
 import { useProfiles } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
 
 import { PinCheck } from './pin-check';
+import { recentPinResetText } from './pin-reset-text';
 import { useProfileAccess } from './profile-access';
 import { WelcomePicker } from './profiles-screen';
 
@@ -28,6 +31,7 @@ export function LockScreen({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const { open } = useProfileAccess();
   const hasOthers = useProfiles().length > 1;
+  const wasReset = recentPinResetText(profile, useToday());
   const [switching, setSwitching] = useState(false);
   if (switching) return <WelcomePicker />;
 
@@ -45,6 +49,7 @@ export function LockScreen({ profile }: { profile: Profile }) {
         </Column>
         <PinCheck profile={profile} onPassed={() => open(profile)} />
       </HeroCard>
+      {wasReset && <Notice kind="caution" title={wasReset} />}
       {hasOthers ? (
         <Button
           variant="soft"

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/sheet';
@@ -24,11 +24,12 @@ export function PinCheckSheet({ profiles, onPassed, onClose }: Props) {
   );
   const [next] = waiting;
 
-  const finished = !next;
-  const finish = useEffectEvent(onPassed);
+  const reported = useRef(false);
   useEffect(() => {
-    if (finished) finish();
-  }, [finished]);
+    if (next || reported.current) return;
+    reported.current = true;
+    onPassed();
+  }, [next, onPassed]);
 
   if (!next) return null;
   const total = passedIds.length + waiting.length;

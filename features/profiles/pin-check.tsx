@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/notice';
 import type { Profile } from '@/core/schemas';
 
+import { ForgotPin } from './forgot-pin';
 import { PinInput } from './pin-input';
 import { usePinGuess } from './use-pin-guess';
 
@@ -25,6 +26,7 @@ export function PinCheck({ profile, onPassed }: { profile: Profile; onPassed: ()
           onComplete={guess}
         />
       )}
+      <ForgotPin profileId={profile.id} />
     </>
   );
 }

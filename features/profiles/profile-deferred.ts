@@ -7,6 +7,7 @@ export const EditProfileScreen = deferredScreen(async () => (await load()).EditP
 export const FirstRunScreen = deferredScreen(async () => (await load()).FirstRunScreen);
 export const LockScreen = deferredScreen(async () => (await load()).LockScreen);
 export const NewProfileScreen = deferredScreen(async () => (await load()).NewProfileScreen);
+export const PinResetScreen = deferredScreen(async () => (await load()).PinResetScreen);
 export const ProfilesScreen = deferredScreen(async () => (await load()).ProfilesScreen);
 export const WelcomePicker = deferredScreen(async () => (await load()).WelcomePicker);
 export const PinCheckSheet = deferred(async () => (await load()).PinCheckSheet);

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useGlobalSearchParams } from 'expo-router';
-import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { ProfileAccessContext } from './profile-access';
 import { FirstRunScreen, WelcomePicker } from './profile-deferred';
@@ -11,11 +11,10 @@ import { useOpenProfile } from './use-open-profile';
 function ForgetScreens({ onDone }: { onDone: () => void }) {
   const navigation = useNavigation();
   const { key, name } = useRoute();
-  const forget = useEffectEvent(() => {
+  useLayoutEffect(() => {
     navigation.dispatch(CommonActions.reset({ routes: [{ key, name }] }));
     onDone();
-  });
-  useLayoutEffect(() => forget(), []);
+  }, [navigation, key, name, onDone]);
   return null;
 }
 

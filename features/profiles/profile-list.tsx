@@ -6,9 +6,10 @@ import { Icon } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { OptionCard } from '@/components/list-row';
 import { useProfiles } from '@/hooks/use-records';
-import { dateText } from '@/services/format';
+import { useToday } from '@/hooks/use-today';
 
 import { PinCheckSheet } from './pin-check-sheet';
+import { recentPinResetText } from './pin-reset-text';
 import { useProfileAccess } from './profile-access';
 
 interface Props {
@@ -20,18 +21,19 @@ export function ProfileList({ current }: Props) {
   const { t } = useTranslation();
   const { open } = useProfileAccess();
   const profiles = useProfiles();
+  const today = useToday();
   const [askedId, setAskedId] = useState<string | null>(null);
   const asked = profiles.find(({ id }) => id === askedId);
 
   return (
     <Column gap="sm">
       {profiles.map((profile) => {
-        const { id, name, pinHash, pinResetAt } = profile;
+        const { id, name, pinHash } = profile;
         const isOpen = id === current?.id;
         const notes = [
           isOpen && t('profiles.picker.open'),
           pinHash && t('profiles.picker.locked'),
-          pinResetAt && t('profiles.reset.mark', { date: dateText(pinResetAt, 'withYear') }),
+          recentPinResetText(profile, today),
         ].filter(Boolean);
         const note = notes.length > 0 ? notes.join(' · ') : undefined;
         const enter = () => (pinHash ? setAskedId(id) : open(profile));

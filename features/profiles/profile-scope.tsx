@@ -6,6 +6,7 @@ import { CoveredContext } from '@/hooks/use-covered';
 import { ProfileContext } from '@/hooks/use-profile';
 import { hideToast, toasts } from '@/services/toasts';
 
+import { PrivacyVeil } from './privacy-veil';
 import { LockScreen } from './profile-deferred';
 
 const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
@@ -39,7 +40,7 @@ export function ProfileScope({ profile, locked, children }: Props) {
           </ProfileContext>
         </View>
       )}
-      {locked && <LockScreen profile={profile} />}
+      {locked ? <LockScreen profile={profile} /> : profile.pinHash !== null && <PrivacyVeil />}
     </>
   );
 }

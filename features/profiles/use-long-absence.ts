@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { MINUTE_MS } from '@/core/dates';
 import { useServices } from '@/hooks/use-services';
@@ -6,20 +6,19 @@ import { useServices } from '@/hooks/use-services';
 /** Calls back once the app has been in the background for a minute. */
 export function useLongAbsence(onAbsence: () => void): void {
   const { presence, now } = useServices();
-  const report = useEffectEvent(onAbsence);
+  const leftAt = useRef<number | null>(null);
 
   useEffect(() => {
-    let leftAt: number | null = null;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = presence.onForeground((inForeground) => {
-      if (!inForeground && leftAt === null) {
-        leftAt = now();
-        timer = setTimeout(() => report(), MINUTE_MS);
-      } else if (inForeground && leftAt !== null) {
+      if (!inForeground && leftAt.current === null) {
+        leftAt.current = now();
+        timer = setTimeout(onAbsence, MINUTE_MS);
+      } else if (inForeground && leftAt.current !== null) {
         // A suspended app's timer never fires, and a clock that was turned back proves nothing.
-        const away = now() - leftAt;
-        if (away >= MINUTE_MS || away < 0) report();
-        leftAt = null;
+        const away = now() - leftAt.current;
+        if (away >= MINUTE_MS || away < 0) onAbsence();
+        leftAt.current = null;
         clearTimeout(timer);
       }
     });
@@ -27,5 +26,5 @@ export function useLongAbsence(onAbsence: () => void): void {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [presence, now]);
+  }, [presence, now, onAbsence]);
 }

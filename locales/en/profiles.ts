@@ -1,7 +1,7 @@
 export const profiles = {
   name: 'Name',
   birthYear: 'Birth year',
-  birthYearHint: 'Optional. Under 18, weight goals and BMI stay hidden.',
+  birthYearHint: 'Optional. Under-18s get no weight goal or BMI.',
   birthYearRange: 'Enter a year from {{earliest}} to {{latest}}.',
   edit: 'Edit profile',
   switch: 'Switch profile',
@@ -23,7 +23,7 @@ export const profiles = {
   },
   add: {
     title: 'Add a profile',
-    pinHint: 'Optional. Four digits keep others on this device out.',
+    pinHint: 'Optional. Four digits that keep others out.',
     create: 'Create profile',
   },
   lock: { text: 'Enter your PIN to open this journal.' },
@@ -61,5 +61,21 @@ export const profiles = {
   },
   reset: {
     mark: 'PIN reset by email on {{date}}',
+    forgot: 'Forgot the PIN?',
+    how: 'A link sent to {{email}} takes the PIN off. The profile then shows that it was reset.',
+    send: 'Email a reset link',
+    sent: 'We sent a link to {{email}}',
+    sentText: 'Open it on any device within 15 minutes, and this profile unlocks here.',
+    confirm: {
+      title: 'Reset this PIN?',
+      text: 'The profile will open without a PIN, and will show that it was reset.',
+      action: 'Reset the PIN',
+    },
+    done: { title: 'The PIN has been reset', text: 'You can set a new one in Settings.' },
+    expired: {
+      title: 'This link has expired',
+      text: 'A link works once, within 15 minutes. Ask for another with “Forgot the PIN?”.',
+    },
+    leave: 'Go to Sprigday',
   },
 };
