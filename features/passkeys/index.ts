@@ -1,2 +1,2 @@
-export const PasskeySignInButton = () => null;
-export const PasskeyOffer = () => null;
+export { PasskeysScreen, PasskeySignInButton } from './passkey-deferred';
+export { PasskeyOffer } from './passkey-offer';

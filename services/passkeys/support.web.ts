@@ -1,0 +1,1 @@
+export const passkeysSupported = (): boolean => 'PublicKeyCredential' in globalThis;
