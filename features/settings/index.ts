@@ -1,0 +1,5 @@
+import { deferredScreen } from '@/components/deferred';
+
+export const SettingsScreen = deferredScreen(
+  async () => (await import('./settings-screen')).SettingsScreen,
+);
