@@ -1,1 +1,10 @@
-export { RootLayout as default } from '@/features/shell';
+import { AppBoundary } from '@/features/crash';
+import { RootLayout } from '@/features/shell';
+
+export default function GuardedRootLayout() {
+  return (
+    <AppBoundary>
+      <RootLayout />
+    </AppBoundary>
+  );
+}

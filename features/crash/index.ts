@@ -1,0 +1,1 @@
+export { AppBoundary, guardScreen } from './crash-guards';
