@@ -5,13 +5,19 @@ import { GLANCE, historyOf, readingsByType, type Reading, type TrendSeed } from 
 
 /** The little that an overview needs of a long past. Its size does not grow with the years. */
 export interface Digest {
+  /** It stands for every reading before this date. */
+  before: LocalDate;
   readings: Reading[];
   trends: Record<string, TrendSeed | undefined>;
 }
 
 /** With the readings that follow it, a digest gives the same overview as the whole history. */
-export function digestOf(past: readonly Reading[], excluded: ReadonlySet<LocalDate>): Digest {
-  const byType = readingsByType(past);
+export function digestOf(
+  past: readonly Reading[],
+  before: LocalDate,
+  excluded: ReadonlySet<LocalDate>,
+): Digest {
+  const byType = readingsByType(past.filter(({ date }) => date < before));
   const kept = new Set(derivedValues(byType, { child: false }).flatMap(({ from }) => from));
   const trends: Digest['trends'] = {};
 
@@ -33,5 +39,5 @@ export function digestOf(past: readonly Reading[], excluded: ReadonlySet<LocalDa
     time,
     sortKey,
   }));
-  return { readings, trends };
+  return { before, readings, trends };
 }

@@ -1,6 +1,3 @@
-import type { LocalDate } from '@/core/dates';
-import type { UseSeries } from '@/hooks/series';
-
-export const BodyScreen = () => null;
-export const BodyDayCard = (_props: { date: LocalDate }) => null;
-export const useBodySeries: UseSeries = () => ({ series: [], status: 'ready', retry: () => {} });
+export { BodyDayCard } from './body-day-card';
+export { BodyDetailScreen, BodyScreen } from './deferred-views';
+export { useBodySeries } from './use-body-series';

@@ -1,0 +1,1 @@
+export { BodyDetailScreen as default } from '@/features/body';

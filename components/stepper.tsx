@@ -1,0 +1,159 @@
+import { use, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { TYPE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { tick } from '@/services/haptics';
+
+import { Icon } from './icon';
+import { Row } from './layout';
+import { useStepperStyles } from './stepper.styles';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { InputContext, useFieldStyles } from './text-field';
+
+const REPEAT = { afterMs: 400, everyMs: 80 };
+const DIGIT_WIDTH_EM = 0.62;
+const MAX_FONT_SCALE = 1.4;
+
+interface StepButtonProps {
+  label: string;
+  icon: 'add' | 'remove';
+  large?: boolean;
+  onStep?: () => void;
+}
+
+function StepButton({ label, icon, large, onStep }: StepButtonProps) {
+  const styles = useStepperStyles();
+  const [held, setHeld] = useState(false);
+  const step = () => {
+    tick();
+    onStep?.();
+  };
+  const latestStep = useRef(step);
+  useEffect(() => {
+    latestStep.current = step;
+  });
+  useEffect(() => {
+    if (!held) return;
+    const timer = setInterval(() => latestStep.current(), REPEAT.everyMs);
+    return () => clearInterval(timer);
+  }, [held]);
+
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={!onStep}
+      delayLongPress={REPEAT.afterMs}
+      onPress={step}
+      onLongPress={() => setHeld(true)}
+      onPressOut={() => setHeld(false)}
+      style={[styles.button, large && styles.largeButton]}
+    >
+      <Icon name={icon} tone="action" size={large ? 26 : 20} />
+    </Tappable>
+  );
+}
+
+interface StepperProps {
+  label: string;
+  /** One figure, or two for an amount such as stones and pounds. */
+  figures: readonly { text: string; unit: string }[];
+  onType: (texts: string[]) => void;
+  /** Left out while there is no number to step from. Holding a button repeats it. */
+  onStep?: (direction: 1 | -1) => void;
+  onSubmit?: () => void;
+  large?: boolean;
+  /** The figures are only a starting point. */
+  faint?: boolean;
+  invalid?: boolean;
+}
+
+/** A number to nudge or to type. */
+export function Stepper({
+  label,
+  figures,
+  onType,
+  onStep,
+  onSubmit,
+  large,
+  faint,
+  invalid,
+}: StepperProps) {
+  const styles = useStepperStyles();
+  const fieldStyles = useFieldStyles();
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { Input } = use(InputContext);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [focused, setFocused] = useState(false);
+
+  const { fontSize = 0, fontFamily } =
+    TYPE[large ? (figures.length > 1 ? 'page' : 'figure') : 'value'];
+  const widthOf = (text: string) =>
+    ((text || '000').length - (/[.,]/.test(text) ? 0.45 : 0)) *
+    fontSize *
+    fontScale *
+    DIGIT_WIDTH_EM;
+
+  return (
+    <Row
+      gap="xxs"
+      style={[
+        styles.box,
+        large && styles.largeBox,
+        focused && fieldStyles.focused,
+        invalid && fieldStyles.invalid,
+      ]}
+    >
+      <StepButton
+        label={t('body.stepper.less', { label })}
+        icon="remove"
+        large={large}
+        onStep={onStep && (() => onStep(-1))}
+      />
+      <Row fill wrap gap="xxs" style={styles.figures}>
+        {figures.map(({ text, unit }, index) => (
+          <Row key={index} gap="xxs" style={styles.figure}>
+            <Input
+              aria-label={unit ? t('body.stepper.figure', { label, unit }) : label}
+              aria-invalid={invalid}
+              value={text}
+              placeholder={t('body.stepper.blank')}
+              placeholderTextColor={theme.text.quiet}
+              inputMode="decimal"
+              maxLength={12}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              selectTextOnFocus
+              onChangeText={(typed) =>
+                onType(figures.map((figure, at) => (at === index ? typed : figure.text)))
+              }
+              onSubmitEditing={() => onSubmit?.()}
+              onFocus={() => setFocused(true)}
+              onBlur={() => setFocused(false)}
+              style={[
+                styles.input,
+                {
+                  fontSize,
+                  fontFamily,
+                  width: widthOf(text),
+                  color: theme.text[faint ? 'quiet' : 'main'],
+                },
+              ]}
+            />
+            <Text variant={large ? 'strong' : 'note'} tone="supporting">
+              {unit}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      <StepButton
+        label={t('body.stepper.more', { label })}
+        icon="add"
+        large={large}
+        onStep={onStep && (() => onStep(1))}
+      />
+    </Row>
+  );
+}

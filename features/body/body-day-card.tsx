@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { inOrder } from '@/core/body';
+import type { LocalDate } from '@/core/dates';
+import { useDayRecords } from '@/hooks/use-records';
+
+import { amountText } from './body-text';
+import { DeferredReadingSheet } from './deferred-views';
+import { useWeightType } from './use-body-types';
+
+/** A day's weight on Today. */
+export function BodyDayCard({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const type = useWeightType();
+  const readings = useDayRecords('measurement', date, (row) => row.type === 'weight');
+  const [adding, setAdding] = useState(false);
+  const latest = inOrder(readings).at(-1);
+  const add = () => setAdding(true);
+
+  return (
+    <Card role="group" aria-label={type.name}>
+      <Row>
+        <Column fill>
+          <ListRow
+            title={type.name}
+            note={
+              readings.length === 1
+                ? (latest?.time ?? undefined)
+                : t(latest ? 'body.readingCount' : 'body.day.none', { count: readings.length })
+            }
+            icon={type.icon}
+            hue={type.hue}
+            trailing={<Text variant="value">{latest && amountText(type, latest)}</Text>}
+            onPress={latest ? () => router.push('/body/weight') : add}
+          />
+        </Column>
+        {latest ? (
+          <IconButton plain icon="add" label={t('body.addWeight')} onPress={add} />
+        ) : (
+          <Button
+            compact
+            variant="soft"
+            icon="add"
+            label={t('common.add')}
+            aria-label={t('body.addWeight')}
+            onPress={add}
+          />
+        )}
+      </Row>
+      {adding && <DeferredReadingSheet type={type} date={date} onClose={() => setAdding(false)} />}
+    </Card>
+  );
+}

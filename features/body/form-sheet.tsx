@@ -1,0 +1,26 @@
+import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, Sheet } from '@/components/sheet';
+
+/** A sheet that asks before it drops what was entered. The form's state lives above it. */
+export function FormSheet({
+  unsaved,
+  onClose,
+  ...sheet
+}: ComponentProps<typeof Sheet> & { unsaved: boolean }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return asking ? (
+    <ConfirmSheet
+      title={t('common.leave.title')}
+      text={t('common.leave.text')}
+      confirmLabel={t('common.leave.discard')}
+      closeLabel={t('common.leave.stay')}
+      onConfirm={onClose}
+      onClose={() => setAsking(false)}
+    />
+  ) : (
+    <Sheet {...sheet} onClose={unsaved ? () => setAsking(true) : onClose} />
+  );
+}

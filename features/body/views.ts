@@ -1,0 +1,3 @@
+export { BodyDetailScreen } from './body-detail-screen';
+export { BodyScreen } from './body-screen';
+export { ReadingSheet } from './reading-sheet';
