@@ -56,3 +56,13 @@ export interface SparklineProps {
   width?: number;
   height?: number;
 }
+
+export interface ScatterChartProps {
+  /** What a screen reader says. */
+  summary: string;
+  points: readonly { x: number; y: number }[];
+  x: Quantity;
+  y: Quantity;
+  /** Dashed rules at the mean of `y`, for the points under an `x` threshold and for the rest. */
+  means: { threshold: number; below: number; above: number };
+}

@@ -1,2 +1,3 @@
+export { ScatterChart } from './scatter-chart';
 export { Sparkline } from './sparkline';
 export { TimeChart } from './time-chart';

@@ -40,8 +40,11 @@ export const xOf = (day: number, frame: Frame): number =>
 export const dayAt = (x: number, frame: Frame): number =>
   clamp(Math.floor((x - EDGE) / columnWidth(frame)), 0, frame.days - 1);
 
-export const yOf = (value: number, axis: Axis, { height, inset }: Frame): number =>
-  tenths(height - inset - shareOf(value, axis) * (height - 2 * inset));
+export const yOf = (
+  value: number,
+  axis: Axis,
+  { height, inset }: Pick<Frame, 'height' | 'inset'>,
+): number => tenths(height - inset - shareOf(value, axis) * (height - 2 * inset));
 
 export function samplesOf(values: DailySeries, span: DateSpan): Sample[] {
   const first = dayNumber(span.from);

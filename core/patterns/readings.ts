@@ -13,10 +13,11 @@ import { variesEnough } from './surprises';
 
 type Outcome =
   | { state: 'found'; patterns: Pattern[] }
-  | { state: 'tooFewDays' | 'unclear'; days: number }
+  | { state: 'tooFewDays' | 'unclear' }
   | { state: 'tooSteady'; steady: string };
 
-export type PairReading = { a: string; b: string } & Outcome;
+/** `days` counts those on which both were logged. */
+export type PairReading = { a: string; b: string; days: number } & Outcome;
 
 const pairKey = ({ a, b }: { a: string; b: string }) => JSON.stringify([a, b].sort());
 
@@ -27,19 +28,30 @@ export function readPairs(series: Record<string, DailySeries>): PairReading[] {
 
   return entries.flatMap(([a, aValues], index) =>
     entries.slice(index + 1).map(([b, bValues]): PairReading => {
-      const patterns = found.get(pairKey({ a, b }));
-      if (patterns) return { a, b, state: 'found', patterns };
-      const days = pairedDays(aValues, bValues, 0).length;
-      if (days < MIN_PAIRED_DAYS) return { a, b, state: 'tooFewDays', days };
-      if (!variesEnough(aValues)) return { a, b, state: 'tooSteady', steady: a };
-      if (!variesEnough(bValues)) return { a, b, state: 'tooSteady', steady: b };
-      return { a, b, state: 'unclear', days };
+      const pair = { a, b, days: pairedDays(aValues, bValues, 0).length };
+      const patterns = found.get(pairKey(pair));
+      if (patterns) return { ...pair, state: 'found', patterns };
+      if (pair.days < MIN_PAIRED_DAYS) return { ...pair, state: 'tooFewDays' };
+      if (!variesEnough(aValues)) return { ...pair, state: 'tooSteady', steady: a };
+      if (!variesEnough(bValues)) return { ...pair, state: 'tooSteady', steady: b };
+      return { ...pair, state: 'unclear' };
     }),
   );
 }
 
-/** A whole journal's strongest patterns, one for each pair of series. */
-export function strongestPatterns(series: Record<string, DailySeries>, limit: number): Pattern[] {
-  const byPair = groupBy(findPatterns(series, JOURNAL_DISCOVERY_RATE), pairKey);
-  return [...byPair.values()].flatMap((patterns) => patterns.slice(0, 1)).slice(0, limit);
+/**
+ * A whole journal's patterns, strongest first and one for each pair. Each is checked as an overlay
+ * of its two series, when it is asked for, so that opening it shows the same reading.
+ */
+export function* strongestPatterns(series: Record<string, DailySeries>): Generator<Pattern> {
+  for (const [strongest] of groupBy(
+    findPatterns(series, JOURNAL_DISCOVERY_RATE),
+    pairKey,
+  ).values()) {
+    if (!strongest) continue;
+    const { a, b, lagDays } = strongest;
+    const overlay = Object.entries(series).filter(([key]) => key === a || key === b);
+    const confirmed = findPatterns(Object.fromEntries(overlay), OVERLAY_DISCOVERY_RATE);
+    if (confirmed.some((found) => found.a === a && found.lagDays === lagDays)) yield strongest;
+  }
 }

@@ -1,5 +1,8 @@
 import { addDays, spanEnding, type DateSpan, type LocalDate } from '@/core/dates';
 
+/** How many series one chart may overlay. */
+export const MAX_COMPARED = 3;
+
 export const RANGES = ['4w', '12w', '1y'] as const;
 export type Range = (typeof RANGES)[number];
 

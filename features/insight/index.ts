@@ -1,1 +1,5 @@
-export const InsightScreen = () => null;
+import { deferredScreen } from '@/components/deferred';
+
+export const InsightScreen = deferredScreen(
+  async () => (await import('./insight-screen')).InsightScreen,
+);

@@ -1,0 +1,63 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { LocalDate } from '@/core/dates';
+import { MAX_COMPARED, type Range } from '@/core/trends';
+import { usePreference } from '@/hooks/use-preference';
+
+/** What the device remembers for the profile. */
+interface Remembered {
+  /** Empty until the person has chosen. */
+  seriesIds: readonly string[];
+  range: Range;
+  /** The ranges that are drawn as a 7-day average. */
+  averaged: readonly Range[];
+}
+
+/** What starts afresh at each launch. */
+interface Passing {
+  /** The period's last day. Null follows today. */
+  end: LocalDate | null;
+  includeSickDays: boolean;
+  /** The series that is drawn a day later, to show a next-day reading. */
+  shiftedId: string | null;
+}
+
+export type InsightView = Remembered & Passing;
+export type ChangeView = (change: Partial<InsightView>) => void;
+
+// A year of daily values is a thicket, so that range starts out averaged.
+const FIRST_VISIT: Remembered = { seriesIds: [], range: '4w', averaged: ['1y'] };
+const LAUNCH: Passing = { end: null, includeSickDays: false, shiftedId: null };
+
+/** Opens the series that the address names, as in `/insight?series=metric:sleep,metric:mood`. */
+function useLinkedSeries(change: ChangeView) {
+  const { series } = useLocalSearchParams<{ series?: string | string[] }>();
+  const linked = series?.toString();
+  const open = useEffectEvent((ids: string) => {
+    change({ seriesIds: [...new Set(ids.split(','))].slice(0, MAX_COMPARED), end: null });
+    router.setParams({ series: undefined });
+  });
+  useEffect(() => {
+    if (linked) open(linked);
+  }, [linked]);
+}
+
+export function useInsightView(): [InsightView, ChangeView] {
+  const [remembered, remember] = usePreference('insight', FIRST_VISIT);
+  const [passing, setPassing] = useState(LAUNCH);
+  const view = { ...remembered, ...passing };
+
+  const change: ChangeView = (changed) => {
+    const { seriesIds, range, averaged, ...rest } = { ...view, ...changed };
+    // A shift is undone from its reading, which any other change may take away.
+    setPassing({
+      ...rest,
+      shiftedId: changed.averaged ? view.shiftedId : (changed.shiftedId ?? null),
+    });
+    if (Object.keys(changed).some((key) => key in FIRST_VISIT))
+      remember({ seriesIds, range, averaged });
+  };
+  useLinkedSeries(change);
+  return [view, change];
+}
