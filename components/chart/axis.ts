@@ -5,7 +5,7 @@ export interface Axis {
   max: number;
 }
 
-const DECIMAL_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 15, 20, 25, 30];
+const DECIMAL_STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 15, 20, 25, 30];
 const MINUTE_STEPS = [1, 2, 5, 10, 15, 20];
 const HOUR = 60;
 
@@ -17,7 +17,8 @@ function covering(low: number, high: number, step: number, grain: number): Axis[
 
 function roundAxis(low: number, high: number, smallestStep: number): Axis {
   const unit = Math.max(smallestStep, 10 ** Math.floor(Math.log10((high - low) / 2)));
-  const fits = DECIMAL_STEPS.flatMap((step) => covering(low, high, step * unit, unit));
+  const start = low > 0 && low < high / 5 ? 0 : low;
+  const fits = DECIMAL_STEPS.flatMap((step) => covering(start, high, step * unit, unit));
   return fits[0] ?? { min: low, max: high };
 }
 

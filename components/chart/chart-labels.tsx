@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextProps } from 'react-native';
-import { useTranslation } from 'react-i18next';
-import dayjs from 'dayjs';
 
-import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import type { Tone } from '@/constants/theme';
-import { addDays } from '@/core/dates';
-import { dateText } from '@/services/format';
 
 import type { Axis } from './axis';
 import { tickTexts } from './chart-text';
@@ -20,12 +15,13 @@ import type { Plot } from './plot';
 const MAX_FONT_SCALE = 1.2;
 const LINE_HEIGHT = 14;
 const LETTER_WIDTH = 7;
-const MAX_DAYS_WITHOUT_YEAR = 200;
 
 const styles = StyleSheet.create({
   label: { lineHeight: LINE_HEIGHT },
   values: { justifyContent: 'space-between' },
-  tick: { alignItems: 'flex-end' },
+  tick: { alignItems: 'flex-end', justifyContent: 'center' },
+  bottom: { flexDirection: 'row' },
+  third: { flex: 1 },
   band: { position: 'absolute', textAlign: 'center' },
 });
 
@@ -35,7 +31,7 @@ const useLabelScale = () => Math.min(useWindowDimensions().fontScale, MAX_FONT_S
 export const useGridInset = (axes: number): number =>
   Math.max(10, (axes * LINE_HEIGHT * useLabelScale()) / 2);
 
-export function Label({ style, ...props }: TextProps & { tone: Tone; children: ReactNode }) {
+function Label({ style, ...props }: TextProps & { tone: Tone; children: ReactNode }) {
   return (
     <Text
       {...props}
@@ -60,10 +56,7 @@ export function ValueLabels({
   return (
     <View aria-hidden style={[styles.values, { height: frame.height }]}>
       {[0, 1, 2].map((tick) => (
-        <View
-          key={tick}
-          style={[styles.tick, { minHeight: 2 * frame.inset, justifyContent: 'center' }]}
-        >
+        <View key={tick} style={[styles.tick, { minHeight: 2 * frame.inset }]}>
           {axes.map(({ hue }, index) => (
             <Label key={index} tone={hue}>
               {texts[index]?.[tick]}
@@ -75,19 +68,18 @@ export function ValueLabels({
   );
 }
 
-export function DateLabels({ plot: { span, days } }: { plot: Plot }) {
-  const { t } = useTranslation();
-  const dates = new Set([span.from, addDays(span.from, Math.floor(days / 2)), span.to]);
+const ALIGNMENTS = ['left', 'center', 'right'] as const;
+
+/** Under the start, the middle and the end of a plot. */
+export function BottomLabels({ texts, tone }: { texts: readonly string[]; tone: Tone }) {
   return (
-    <Row aria-hidden spread gap="xxs">
-      {[...dates].map((date) => (
-        <Label key={date} tone="quiet">
-          {days > MAX_DAYS_WITHOUT_YEAR
-            ? dayjs(date).format(t('insight.chart.monthFormat'))
-            : dateText(date)}
+    <View aria-hidden style={styles.bottom}>
+      {ALIGNMENTS.map((textAlign, index) => (
+        <Label key={textAlign} tone={tone} style={[styles.third, { textAlign }]}>
+          {texts[index]}
         </Label>
       ))}
-    </Row>
+    </View>
   );
 }
 

@@ -1,10 +1,11 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart, type DataSet } from 'react-native-gifted-charts';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/use-theme';
 
 import {
+  areaPath,
   clamp,
   columnWidth,
   dotsPath,
@@ -13,61 +14,66 @@ import {
   xOf,
   yOf,
   type Frame,
-  type Point,
 } from './geometry';
+import { LibraryLines, type InkedLine } from './library-lines';
 import { dashPattern } from './line-swatch';
-import type { Plot } from './plot';
-
-/** The library draws this much above the height it is given, and lifts the drawing by one more. */
-const HEADROOM = 10;
+import type { Plot, PlottedLine } from './plot';
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });
 
-/** Strokes as one line of the library's, with no ink from the end of each to the next. */
-function asDataSet(strokes: readonly Point[][], { height }: Frame): DataSet {
-  let drawn = 0;
+/** Lines get thinner and dots smaller as the days crowd together. */
+function shapeOf({ samples, axis, mark, dash }: PlottedLine, frame: Frame) {
+  if (mark === 'dots') {
+    const dotSize = clamp((2 * frame.width) / samples.length, 2.5, 6);
+    return {
+      strokes: [],
+      lone: pointsOf(samples, axis, frame),
+      thickness: 0,
+      dotSize,
+      opacity: 0.4,
+    };
+  }
+  const thickness = mark === 'trend' ? 3 : clamp(1.4 + columnWidth(frame) / 6, 1.7, 2.5);
   return {
-    data: strokes.flat().map(({ x, y }) => ({ x, value: height - y, hideDataPoint: true })),
-    lineSegments: strokes.slice(0, -1).map(({ length }) => {
-      drawn += length;
-      return { startIndex: drawn - 1, endIndex: drawn, color: 'none' };
-    }),
-    strokeLinecap: 'round',
+    ...strokesOf(samples, axis, frame, mark === 'trend'),
+    thickness,
+    dashes: dashPattern(dash, thickness),
+    dotSize: 2.4 * thickness,
+    opacity: 1,
   };
+}
+
+function Wash({ line: { strokes, color }, floor }: { line: InkedLine; floor: number }) {
+  const id = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} x2={0} y1={0} y2={floor}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.22} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={strokes.map((stroke) => areaPath(stroke, floor)).join('')} fill={`url(#${id})`} />
+    </>
+  );
 }
 
 /** Everything in the plot that stays still while the cursor moves. */
 export function ChartLines({ plot, frame }: { plot: Plot; frame: Frame }) {
   const { hues, hairline, text } = useTheme();
   const { width, height, inset } = frame;
+  const floor = height - inset;
   const column = columnWidth(frame);
   const rule = (y: number) => `M0 ${y}H${width}`;
 
-  const shapes = plot.lines.map(({ samples, axis, mark, hue, dash }) => {
-    const thickness = mark === 'trend' ? 3 : clamp(1.2 + column / 4, 1.5, 2.5);
-    const shape =
-      mark === 'dots'
-        ? { strokes: [], lone: pointsOf(samples, axis, frame) }
-        : strokesOf(samples, axis, frame, mark === 'trend');
-    const dotSize = mark === 'dots' ? clamp((2 * width) / samples.length, 2.5, 6) : 2.4 * thickness;
-    return { ...shape, color: hues[hue].ink, thickness, dotSize, dash, faint: mark === 'dots' };
-  });
-
-  // The library mounts a label for every point of its first line, so the baseline goes first.
-  const baseline = [0, width].map((x) => ({ x, y: height - inset }));
-  const dataSet: DataSet[] = [
-    { ...asDataSet([baseline], frame), color: hairline, thickness: 1 },
-    ...shapes
-      .filter(({ strokes }) => strokes.length > 0)
-      .map(({ strokes, color, thickness, dash }) => ({
-        ...asDataSet(strokes, frame),
-        color,
-        thickness,
-        strokeDashArray: dashPattern(dash, thickness),
-      })),
-  ];
+  const shapes = plot.lines.map((line) => ({ ...shapeOf(line, frame), color: hues[line.hue].ink }));
+  const baseline = {
+    strokes: [[0, width].map((x) => ({ x, y: floor }))],
+    color: hairline,
+    thickness: 1,
+  };
 
   return (
     <View aria-hidden testID="chart-lines" style={styles.layer}>
@@ -84,6 +90,7 @@ export function ChartLines({ plot, frame }: { plot: Plot; frame: Frame }) {
           />
         ))}
         <Path d={rule(inset) + rule(height / 2)} stroke={hairline} />
+        {shapes.length === 1 && shapes[0] && <Wash line={shapes[0]} floor={floor} />}
         {plot.target && plot.lines[0] && (
           <Path
             d={rule(yOf(plot.target.value, plot.lines[0].axis, frame))}
@@ -93,7 +100,7 @@ export function ChartLines({ plot, frame }: { plot: Plot; frame: Frame }) {
           />
         )}
         {shapes.map(
-          ({ lone, color, dotSize, faint }, index) =>
+          ({ lone, color, dotSize, opacity }, index) =>
             lone.length > 0 && (
               <Path
                 key={index}
@@ -101,31 +108,15 @@ export function ChartLines({ plot, frame }: { plot: Plot; frame: Frame }) {
                 stroke={color}
                 strokeWidth={dotSize}
                 strokeLinecap="round"
-                opacity={faint ? 0.45 : 1}
+                opacity={opacity}
               />
             ),
         )}
       </Svg>
       <View style={styles.layer}>
-        <LineChart
-          dataSet={dataSet}
-          width={width}
-          height={height - HEADROOM}
-          maxValue={height - HEADROOM}
-          yAxisExtraHeight={HEADROOM + 1}
-          xOffset={0}
-          xScale={1}
-          spacing={0}
-          initialSpacing={0}
-          endSpacing={width}
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisThickness={0}
-          animationDuration={0}
-          referenceLinesOverChartContent={false}
-          hideAxesAndRules
-          hideDataPoints
-          disableScroll
+        <LibraryLines
+          lines={[baseline, ...shapes.filter(({ strokes }) => strokes.length > 0)]}
+          frame={frame}
         />
       </View>
     </View>

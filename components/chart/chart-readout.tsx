@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Inset } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -20,7 +20,8 @@ const styles = StyleSheet.create({
   readout: { paddingTop: 0, paddingBottom: SPACE.sm, paddingHorizontal: 14, gap: SPACE.xxs },
   day: { minHeight: SIZE.touch, paddingVertical: SPACE.xxs, alignContent: 'center' },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  value: { flexShrink: 1, maxWidth: '65%', justifyContent: 'flex-end', rowGap: 0 },
+  name: { alignItems: 'baseline', rowGap: 0 },
+  value: { maxWidth: '55%', textAlign: 'right' },
 });
 
 interface Props extends Pick<TimeChartProps, 'dayAction'> {
@@ -53,19 +54,21 @@ export function ChartReadout({ plot, cursor, dayAction }: Props) {
       {lines.map(({ line, logged, value, note }, index) => (
         <Row key={index}>
           <LineSwatch tone={line.hue} dash={line.dash} mark={line.mark} />
-          <Column fill>
+          <Row fill wrap style={styles.name}>
             <Text variant="note">{line.name}</Text>
-          </Column>
-          <Row wrap style={styles.value}>
             {note !== undefined && (
               <Text variant="small" tone="supporting">
                 {note}
               </Text>
             )}
-            <Text variant={logged ? 'strong' : 'body'} tone={logged ? line.hue : 'supporting'}>
-              {value}
-            </Text>
           </Row>
+          <Text
+            variant={logged ? 'strong' : 'body'}
+            tone={logged ? line.hue : 'supporting'}
+            style={styles.value}
+          >
+            {value}
+          </Text>
         </Row>
       ))}
       {plot.target && (

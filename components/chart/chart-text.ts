@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { addDays, type LocalDate } from '@/core/dates';
 import { dateText, numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
@@ -7,6 +9,7 @@ import type { ChartLine, Quantity } from './chart-types';
 import type { Plot, PlottedBand, PlottedLine } from './plot';
 
 const MAX_TICK_LENGTH = 8;
+const MAX_DAYS_WITHOUT_YEAR = 200;
 
 /** The labels of an axis from the top, with the unit where there is room for it. */
 export function tickTexts(axis: Axis, { format, formatTick }: Quantity): string[] {
@@ -16,6 +19,14 @@ export function tickTexts(axis: Axis, { format, formatTick }: Quantity): string[
     ? texts
     : ticks.map((tick) => numberText(tick));
 }
+
+/** The first, the middle and the last day, or their months in a long span. */
+export const dateTexts = ({ span, days }: Plot): string[] =>
+  [span.from, addDays(span.from, Math.floor(days / 2)), span.to].map((date) =>
+    days > MAX_DAYS_WITHOUT_YEAR
+      ? dayjs(date).format(i18n.t('insight.chart.monthFormat'))
+      : dateText(date),
+  );
 
 function describeLine(line: ChartLine, date: LocalDate) {
   if (line.describe) return line.describe(date);

@@ -98,6 +98,9 @@ export const pointsOf = (samples: readonly Sample[], axis: Axis, frame: Frame): 
 export const strokePath = (points: readonly Point[]): string =>
   `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 
+export const areaPath = (points: readonly Point[], floor: number): string =>
+  `${strokePath(points)}V${floor}H${points[0]?.x ?? 0}Z`;
+
 /** Any number of dots as one path: each is a stroke of almost no length with round ends. */
 export const dotsPath = (points: readonly Point[]): string =>
   points.map(({ x, y }) => `M${x} ${y}h0.01`).join('');

@@ -7,7 +7,7 @@ import { groupBy } from '@/core/collections';
 import { useTheme } from '@/hooks/use-theme';
 
 import { axisFor, shareOf, ticksOf } from './axis';
-import { Label, ValueLabels } from './chart-labels';
+import { BottomLabels, ValueLabels } from './chart-labels';
 import { tickTexts } from './chart-text';
 import type { ScatterChartProps } from './chart-types';
 import { dotsPath, PLOT_HEIGHT, yOf, type Point } from './geometry';
@@ -79,18 +79,12 @@ export function ScatterChart({ summary, points, x, y, means }: ScatterChartProps
           </Svg>
         </View>
       </Row>
-      <Row spread style={[styles.alongPlot, { width }]}>
-        {tickTexts(xAxis, x)
-          .reverse()
-          .map((tick, index) => (
-            <Label key={index} tone={x.hue}>
-              {tick}
-            </Label>
-          ))}
-      </Row>
-      <Text variant="label" tone={x.hue} centered style={[styles.alongPlot, { width }]}>
-        {x.name}
-      </Text>
+      <Column gap="xxs" style={[styles.alongPlot, { width }]}>
+        <BottomLabels texts={tickTexts(xAxis, x).reverse()} tone={x.hue} />
+        <Text variant="label" tone={x.hue} centered>
+          {x.name}
+        </Text>
+      </Column>
     </Column>
   );
 }

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { SPACE } from '@/constants/theme';
 
-import { BandLabels, DateLabels, useGridInset, ValueLabels } from './chart-labels';
+import { BandLabels, BottomLabels, useGridInset, ValueLabels } from './chart-labels';
 import { ChartLines } from './chart-lines';
 import { ChartReadout } from './chart-readout';
 import { ChartScrubber } from './chart-scrubber';
-import { spokenSummary } from './chart-text';
+import { dateTexts, spokenSummary } from './chart-text';
 import type { TimeChartProps } from './chart-types';
 import { PLOT_HEIGHT } from './geometry';
 import { plotOf } from './plot';
@@ -51,7 +51,7 @@ export function TimeChart({ span, lines, sharedAxis, target, bands, dayAction }:
           </View>
         </Row>
         <View style={[styles.alongPlot, { width }]}>
-          <DateLabels plot={plot} />
+          <BottomLabels texts={dateTexts(plot)} tone="quiet" />
         </View>
       </View>
       <ChartReadout plot={plot} cursor={cursor} dayAction={dayAction} />

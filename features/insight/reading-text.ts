@@ -1,4 +1,5 @@
-import type { Pattern } from '@/core/patterns';
+import { groupBy } from '@/core/collections';
+import { MIN_PAIRED_DAYS, type PairReading, type Pattern } from '@/core/patterns';
 import type { Series } from '@/hooks/series';
 import { i18n } from '@/services/i18n';
 
@@ -16,6 +17,9 @@ export interface Reading {
 
 const strengthOf = (size: number) => (size >= 0.5 ? 'strong' : size >= 0.3 ? 'moderate' : 'slight');
 
+/** Keeps a figure and its unit on one line. */
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 /** Null when the two averages would read the same, which is no evidence to show. */
 export function readingOf(pattern: Pattern, series: readonly Series[]): Reading | null {
   const a = series.find(({ id }) => id === pattern.a);
@@ -26,9 +30,9 @@ export function readingOf(pattern: Pattern, series: readonly Series[]): Reading 
   const words = {
     a: a.name,
     b: b.name,
-    threshold: a.format(threshold),
-    higher: b.format(higher.mean),
-    lower: b.format(lower.mean),
+    threshold: unbroken(a.format(threshold)),
+    higher: unbroken(b.format(higher.mean)),
+    lower: unbroken(b.format(lower.mean)),
     days: pattern.days,
   };
   if (words.higher === words.lower) return null;
@@ -44,4 +48,27 @@ export function readingOf(pattern: Pattern, series: readonly Series[]): Reading 
     timing: i18n.t(`${when}.label`),
     strength: i18n.t(`insight.readings.strength.${strengthOf(Math.abs(pattern.strength))}`),
   };
+}
+
+/** Why some pairs have no reading, said once for all that share a reason. Never "unrelated". */
+export function reasonsFor(pairs: readonly PairReading[], series: readonly Series[]) {
+  const nameOf = (id: string) => series.find((one) => one.id === id)?.name ?? '';
+  const reasons = pairs.map((pair) => {
+    const reason = pair.state === 'found' ? 'unclear' : pair.state;
+    const words = {
+      days: pair.days,
+      needed: MIN_PAIRED_DAYS,
+      name: pair.state === 'tooSteady' ? nameOf(pair.steady) : '',
+    };
+    return {
+      names: i18n.t('insight.readings.pair', { a: nameOf(pair.a), b: nameOf(pair.b) }),
+      title: i18n.t(`insight.readings.${reason}.title`, words),
+      text: i18n.t(`insight.readings.${reason}.text`, words),
+    };
+  });
+  return [...groupBy(reasons, ({ title, text }) => title + text).values()].flatMap((same) =>
+    same
+      .slice(0, 1)
+      .map((first) => ({ ...first, names: same.map(({ names }) => names).join(' · ') })),
+  );
 }

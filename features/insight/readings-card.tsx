@@ -7,40 +7,17 @@ import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Column, Divider } from '@/components/layout';
 import { Text } from '@/components/text';
-import { MIN_PAIRED_DAYS, readPairs, type PairReading } from '@/core/patterns';
+import { readPairs } from '@/core/patterns';
 import { RANGES } from '@/core/trends';
 import type { Series } from '@/hooks/series';
 
 import { comparedById, type Period } from './period';
 import { ReadingRow } from './reading-row';
-import { readingOf, type Reading } from './reading-text';
+import { readingOf, reasonsFor, type Reading } from './reading-text';
 import { ScatterSheet } from './scatter-sheet';
 import type { ChangeView, InsightView } from './use-insight-view';
 
 const styles = StyleSheet.create({ start: { alignSelf: 'flex-start' } });
-
-/** Why a pair has no reading. None of the reasons says that the two are unrelated. */
-function NoReading({ pair, chosen }: { pair: PairReading; chosen: readonly Series[] }) {
-  const { t } = useTranslation();
-  const nameOf = (id: string) => chosen.find((series) => series.id === id)?.name ?? '';
-  const reason = pair.state === 'found' ? 'unclear' : pair.state;
-  const words = {
-    days: pair.days,
-    needed: MIN_PAIRED_DAYS,
-    name: pair.state === 'tooSteady' ? nameOf(pair.steady) : '',
-  };
-  return (
-    <Column gap="xxs">
-      <Text variant="small" tone="supporting">
-        {t('insight.readings.pair', { a: nameOf(pair.a), b: nameOf(pair.b) })}
-      </Text>
-      <Text variant="strong">{t(`insight.readings.${reason}.title`, words)}</Text>
-      <Text variant="note" tone="supporting">
-        {t(`insight.readings.${reason}.text`, words)}
-      </Text>
-    </Column>
-  );
-}
 
 interface Props {
   view: InsightView;
@@ -60,7 +37,10 @@ export function ReadingsCard({ view: { range, shiftedId }, period, chosen, onCha
     ),
   }));
   const found = pairs.flatMap(({ readings }) => readings);
-  const unread = pairs.filter(({ readings }) => readings.length === 0);
+  const unread = reasonsFor(
+    pairs.flatMap(({ pair, readings }) => (readings.length === 0 ? pair : [])),
+    chosen,
+  );
   const longer = RANGES[RANGES.indexOf(range) + 1];
 
   return (
@@ -88,9 +68,17 @@ export function ReadingsCard({ view: { range, shiftedId }, period, chosen, onCha
           <Divider />
         </Fragment>
       ))}
-      {unread.map(({ pair }) => (
-        <Fragment key={`${pair.a} ${pair.b}`}>
-          <NoReading pair={pair} chosen={chosen} />
+      {unread.map(({ names, title, text }) => (
+        <Fragment key={names}>
+          <Column gap="xxs">
+            <Text variant="small" tone="supporting">
+              {names}
+            </Text>
+            <Text variant="strong">{title}</Text>
+            <Text variant="note" tone="supporting">
+              {text}
+            </Text>
+          </Column>
           <Divider />
         </Fragment>
       ))}

@@ -20,7 +20,7 @@ export interface ChangeText {
   amount: string;
 }
 
-const ICONS = { up: 'arrow-up', down: 'arrow-down', steady: 'remove' } as const;
+const ICONS = { up: 'arrow-up', down: 'arrow-down', steady: 'reorder-two' } as const;
 
 export function changeText(
   { current, previous, changePct, steady }: WeekChange,

@@ -75,18 +75,18 @@ export const insight = {
       together: '{{a}} and {{b}} tend to rise and fall together',
       opposite: '{{a}} and {{b}} tend to move in opposite directions',
       evidence:
-        '{{b}} averaged {{higher}} on days with {{a}} at {{threshold}} or more, and {{lower}} on the others ({{days}} days).',
+        '{{b}} averaged {{higher}} on days with {{a}} at {{threshold}} or more, and {{lower}} on the others ({{days}}\u00a0days).',
       habitEvidence:
-        '{{b}} averaged {{higher}} on days with “{{a}}” done, and {{lower}} on days it was missed ({{days}} days).',
+        '{{b}} averaged {{higher}} on days with “{{a}}” done, and {{lower}} on days it was missed ({{days}}\u00a0days).',
     },
     nextDay: {
       label: 'Next day',
       together: '{{a}} and the next day’s {{b}} tend to rise and fall together',
       opposite: '{{a}} and the next day’s {{b}} tend to move in opposite directions',
       evidence:
-        '{{b}} averaged {{higher}} after days with {{a}} at {{threshold}} or more, and {{lower}} after the others ({{days}} days).',
+        '{{b}} averaged {{higher}} after days with {{a}} at {{threshold}} or more, and {{lower}} after the others ({{days}}\u00a0days).',
       habitEvidence:
-        '{{b}} averaged {{higher}} after days with “{{a}}” done, and {{lower}} after days it was missed ({{days}} days).',
+        '{{b}} averaged {{higher}} after days with “{{a}}” done, and {{lower}} after days it was missed ({{days}}\u00a0days).',
     },
     strength: { slight: 'Slight', moderate: 'Moderate', strong: 'Strong' },
     tooFewDays: {
@@ -99,20 +99,20 @@ export const insight = {
     },
     unclear: {
       title: 'No clear day-to-day pattern',
-      text: 'Nothing stands out from chance in these {{days}} days. A slow or weekly link would not show here.',
+      text: 'Nothing stands out from chance in this period. A slow or weekly link would not show here.',
     },
     lookLonger: 'Look at {{range}}',
     shift: 'Draw {{name}} a day later',
     showDays: 'Shows the days behind this reading',
-    caveat: 'Two things can move together without one causing the other.',
+    caveat: 'A pattern does not show what causes what.',
   },
   scatter: {
     summary: 'Scatter chart of {{days}} paired days. {{evidence}}',
     nextDay: '{{name}}, next day',
     lower: '{{name}} under {{threshold}}',
     higher: '{{name}} from {{threshold}}',
-    mean_one: '{{name}} on 1 day',
-    mean_other: '{{name}}, average of {{count}} days',
+    mean_one: '{{name}}, 1 day',
+    mean_other: '{{name}}, {{count}} days',
     how: 'Each dot is a day, and a larger dot is several. The dashed lines are the two averages.',
   },
   worthALook: {
