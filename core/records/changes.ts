@@ -56,6 +56,8 @@ const PROVIDER_SOURCES: readonly Source[] = [
   'strength_logger',
 ];
 
+export const isProviderSource = (source: Source): boolean => PROVIDER_SOURCES.includes(source);
+
 /** Connections, chat and what providers send come down through sync; no device writes them. */
 export const isServerOwned = ({ type, row }: Change): boolean =>
-  rulesOf(type).serverOnly ?? ('source' in row && PROVIDER_SOURCES.includes(row.source));
+  rulesOf(type).serverOnly ?? ('source' in row && isProviderSource(row.source));
