@@ -1,2 +1,3 @@
-export const ReminderScheduler = () => null;
-export const ReminderSettingsRow = () => null;
+export { ReminderBadge, ReminderNotice } from './reminder-notice';
+export { ReminderScheduler } from './reminder-scheduler';
+export { ReminderSettingsRow } from './reminder-settings-row';
