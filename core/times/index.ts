@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { addDays, MINUTE_MS, type LocalDate } from '@/core/dates';
+import { addDays, MINUTE_MS, type DateSpan, type LocalDate } from '@/core/dates';
 
 /** What a clock on the wall shows, as HH:mm. */
 export type TimeOfDay = string;
@@ -29,3 +29,9 @@ export function minutesEndingOn(date: LocalDate, start: TimeOfDay, end: TimeOfDa
   const startDate = start > end ? addDays(date, -1) : date;
   return (instantOf(date, end) - instantOf(startDate, start)) / MINUTE_MS;
 }
+
+/** The days of a month that is given as YYYY-MM. */
+export const spanOfMonth = (month: string): DateSpan => ({
+  from: `${month}-01`,
+  to: `${month}-${dayjs(`${month}-01`).daysInMonth()}`,
+});

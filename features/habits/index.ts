@@ -1,6 +1,13 @@
-import type { LocalDate } from '@/core/dates';
-import type { UseSeries } from '@/hooks/series';
+import { deferredScreen } from '@/components/deferred';
 
-export const HabitsDayCard = (_props: { date: LocalDate }) => null;
-export const useHabitSeries: UseSeries = () => ({ series: [], status: 'ready', retry: () => {} });
-export const HabitsDayBadge = (_props: { date: LocalDate }) => null;
+export { HabitsDayBadge } from './habits-day-badge';
+export { HabitsDayCard } from './habits-day-card';
+export { useHabitSeries } from './use-habit-series';
+
+export const HabitsScreen = deferredScreen(
+  async () => (await import('./habits-screen')).HabitsScreen,
+);
+export const HabitScreen = deferredScreen(async () => (await import('./habit-screen')).HabitScreen);
+export const HabitFormScreen = deferredScreen(
+  async () => (await import('./habit-form-screen')).HabitFormScreen,
+);

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { MetricDef } from '@/core/metrics';
+import { spanOfMonth } from '@/core/times';
 import { useRecordMonths } from '@/hooks/use-records';
 import { useSession } from '@/hooks/use-session';
 import type { Journal } from '@/services/journal';
@@ -8,7 +9,7 @@ import type { Journal } from '@/services/journal';
 /** A month at a time from the newest, so a metric in use is found without reading the years before. */
 async function hasEntries(journal: Journal, metric: MetricDef, months: readonly string[]) {
   for (const month of [...months].reverse()) {
-    const span = { from: `${month}-01`, to: `${month}-31` };
+    const span = spanOfMonth(month);
     const entries = await journal.read('entry', metric.profileId, span);
     if (entries.some(({ metricId }) => metricId === metric.id)) return true;
   }

@@ -5,6 +5,7 @@ import { MonthCalendar, type DayMark } from '@/components/calendar';
 import { Sheet } from '@/components/sheet';
 import { WhenLoaded } from '@/components/when-loaded';
 import { monthOf, type LocalDate } from '@/core/dates';
+import { spanOfMonth } from '@/core/times';
 import { useRecords } from '@/hooks/use-records';
 
 import { useShownDate } from './use-shown-date';
@@ -13,7 +14,7 @@ export function CalendarSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { date, today, show } = useShownDate();
   const [month, setMonth] = useState(monthOf(date));
-  const entries = useRecords('entry', { from: `${month}-01`, to: `${month}-31` });
+  const entries = useRecords('entry', spanOfMonth(month));
 
   const logged: DayMark = { hue: 'done', label: t('today.hasEntries') };
   const choose = (day: LocalDate) => {
