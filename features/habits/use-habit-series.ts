@@ -11,20 +11,17 @@ export const useHabitSeries: UseSeries = (span) => {
   const today = useToday();
   const { rows, status, retry } = useRecords('habitCheck', span);
 
-  const series = habits.flatMap((habit): Series | [] => {
-    const values = habitSeries(habit, rows, span, today);
-    if (!habit.active && values.size === 0) return [];
-    return {
-      id: `habit:${habit.id}`,
-      group: 'habit',
-      name: habit.name,
-      hue: 'done',
-      icon: 'checkmark-circle',
-      kind: 'check',
-      unfinishedToday: true,
-      format: shareText,
-      values,
-    };
-  });
+  const series = habits.map((habit): Series => ({
+    id: `habit:${habit.id}`,
+    group: 'habit',
+    name: habit.name,
+    hue: 'done',
+    icon: 'checkmark-circle',
+    kind: 'check',
+    unfinishedToday: true,
+    format: shareText,
+    dormant: !habit.active,
+    values: habitSeries(habit, rows, span, today),
+  }));
   return { series, status, retry };
 };

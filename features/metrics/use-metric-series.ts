@@ -22,6 +22,7 @@ function seriesOf(metric: MetricDef, entries: readonly EntryDraft[], system: Uni
     group: 'metric',
     name: metricName(metric),
     ...metricLook(metric),
+    dormant: !metric.enabled,
     kind: metric.kind,
     bounds: scaleBounds(metric),
     unfinishedToday: metric.aggregation === 'sum',
@@ -36,8 +37,8 @@ export const useMetricSeries: UseSeries = (span) => {
   const { rows, status, retry } = useRecords('entry', span);
   const byMetric = groupBy(rows, (entry) => entry.metricId);
 
-  const series = metrics
-    .filter((metric) => metric.enabled || byMetric.has(metric.id))
-    .map((metric) => seriesOf(metric, byMetric.get(metric.id) ?? [], unitSystem));
+  const series = metrics.map((metric) =>
+    seriesOf(metric, byMetric.get(metric.id) ?? [], unitSystem),
+  );
   return { series, status, retry };
 };

@@ -51,12 +51,14 @@ function Day({ date }: { date: LocalDate }) {
 export function TodayScreen() {
   const { date } = useShownDate();
   return (
-    <Screen tab backdrop={<CircleBackdrop />}>
-      <TodayHeader />
+    <>
+      <Screen tab backdrop={<CircleBackdrop />}>
+        <TodayHeader />
+        <DateBar />
+        <DateStrip />
+        <Day date={date} />
+      </Screen>
       <SyncNotice />
-      <DateBar />
-      <DateStrip />
-      <Day date={date} />
-    </Screen>
+    </>
   );
 }
