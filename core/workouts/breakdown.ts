@@ -1,9 +1,9 @@
 import { isWithin, type DateSpan, type LocalDate } from '@/core/dates';
 import type { EntryDraft } from '@/core/metrics';
 import type { UnitSystem } from '@/core/schemas';
+import type { TargetDraft, WorkoutDraft } from '@/core/training';
 
 import { paceOf, stretchOf, type Stretch } from './pace';
-import type { TargetDraft, WorkoutDraft } from './records';
 import { ownBandFor, sessionOf, type Session } from './session';
 import {
   resultOf,

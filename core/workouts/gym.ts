@@ -1,9 +1,9 @@
 import { groupBy } from '@/core/collections';
 import type { LocalDate } from '@/core/dates';
 import type { GymSet } from '@/core/schemas';
+import type { WorkoutDraft } from '@/core/training';
 
 import { highest, total } from './arithmetic';
-import type { WorkoutDraft } from './records';
 
 const MOST_REPS_FOR_ESTIMATE = 12;
 /** Weights converted from pounds differ in their last decimals from one source to the next. */

@@ -1,13 +1,12 @@
+export * from '@/core/training';
+
 export * from './breakdown';
 export { classifyLaps, type LapKind } from './classify-laps';
-export * from './copies';
 export * from './gym';
 export * from './pace';
-export * from './records';
 export * from './run';
 export * from './session';
 export type { Length, Shape } from './shape';
 export * from './similar';
 export * from './that-day';
-export * from './training';
 export * from './zones';

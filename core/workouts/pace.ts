@@ -64,3 +64,14 @@ export function clockText(seconds: number): string {
   const padded = (value: number) => String(value).padStart(2, '0');
   return `${hours > 0 ? `${hours}:${padded(minutes)}` : minutes}:${padded(whole % 60)}`;
 }
+
+const TYPED_PACE = /^(\d{1,2}?)(?:\s*[:.,'’′m ]?\s*([0-5]\d))?\s*(?:["”″s]|'')?$/;
+
+/**
+ * Seconds from a pace as people type it: 4:05, 4.05, 4'05", 405 or 4. A lone digit after the mark
+ * is refused, since 4.5 could be 4:05, 4:30 or 4:50.
+ */
+export function parsePace(text: string): number | null {
+  const [, minutes, seconds = '0'] = TYPED_PACE.exec(text.trim()) ?? [];
+  return minutes === undefined ? null : Number(minutes) * 60 + Number(seconds);
+}

@@ -1,8 +1,7 @@
 import type { PaceBand, UnitSystem } from '@/core/schemas';
+import { isSameWorkout, type TargetDraft, type WorkoutDraft } from '@/core/training';
 
-import { isSameWorkout } from './copies';
 import { breakDownGym, type GymSession } from './gym';
-import type { TargetDraft, WorkoutDraft } from './records';
 import { breakDownRun, type IntervalRun, type SteadyRun } from './run';
 
 /** What was done in a workout. Sports with no breakdown of their own get a plain summary. */

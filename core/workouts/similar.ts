@@ -1,13 +1,14 @@
-import type { LocalDate } from '@/core/dates';
+import { daysBetween, type LocalDate } from '@/core/dates';
+import { distinctWorkouts, isSameWorkout, type WorkoutDraft } from '@/core/training';
 
 import { average, isNear, known } from './arithmetic';
-import { distinctWorkouts, isSameWorkout } from './copies';
 import { exerciseKey } from './gym';
 import { paceOf } from './pace';
-import type { WorkoutDraft } from './records';
 import { sessionOf, type Session } from './session';
 import { isSameShape, type Shape } from './shape';
 
+/** Further back, a session says more about that year's fitness than about the night before it. */
+export const SIMILAR_WITHIN_DAYS = 180;
 const MOST_SIMILAR = 5;
 export const FEWEST_TO_COMPARE = 4;
 
@@ -76,6 +77,7 @@ export function similarWorkouts(
   const similar: WorkoutDraft[] = [];
   for (const other of earlier) {
     if (similar.length === MOST_SIMILAR) break;
+    if (daysBetween(other.date, workout.date) > SIMILAR_WITHIN_DAYS) break;
     if (isSimilar(workout, session, other)) similar.push(other);
   }
   return similar;

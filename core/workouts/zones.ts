@@ -1,5 +1,6 @@
+import type { WorkoutDraft } from '@/core/training';
+
 import { total } from './arithmetic';
-import type { WorkoutDraft } from './records';
 
 export const ZONE_COUNT = 5;
 

@@ -1,9 +1,14 @@
-import type { LocalDate } from '@/core/dates';
-import type { UseSeries } from '@/hooks/series';
+import { deferred, deferredScreen } from '@/components/deferred';
 
-export const WorkoutsDayCard = (_props: { date: LocalDate }) => null;
-export const useTrainingSeries: UseSeries = () => ({
-  series: [],
-  status: 'ready',
-  retry: () => {},
-});
+export { useTrainingSeries } from './use-training-series';
+export { useWorkout, useWorkouts } from './use-workouts';
+export { workoutLine, workoutName } from './workout-display';
+export { WorkoutsDayCard } from './workouts-day-card';
+
+const views = () => import('./views');
+
+export const WorkoutsScreen = deferredScreen(async () => (await views()).WorkoutsScreen);
+export const WorkoutScreen = deferredScreen(async () => (await views()).WorkoutScreen);
+export const TargetScreen = deferredScreen(async () => (await views()).TargetScreen);
+export const WorkoutSummaryCard = deferred(async () => (await views()).WorkoutSummaryCard);
+export const WorkoutRow = deferred(async () => (await views()).WorkoutRow);

@@ -1,8 +1,16 @@
+import { addDays, type DateSpan, type LocalDate } from '@/core/dates';
+
 import type { WorkoutDraft } from './records';
 
 const SAME_WORKOUT_OVERLAP = 0.7;
 
 const endOf = (workout: WorkoutDraft) => workout.startAt + workout.durationS * 1000;
+
+/** The days on which another copy of a day's workout may lie, since sources differ on time zones. */
+export const daysAround = (date: LocalDate): DateSpan => ({
+  from: addDays(date, -1),
+  to: addDays(date, 1),
+});
 
 /** Two recordings of one workout: the same sport, sharing 70% of the longer one's time. */
 export function isSameWorkout(a: WorkoutDraft, b: WorkoutDraft): boolean {

@@ -17,3 +17,10 @@ export function trainingSeries(workouts: readonly WorkoutDraft[]): {
   }
   return { minutes, distanceM: metres };
 }
+
+/** What some workouts add up to. Each is taken to be a different one. */
+export const totalsOf = (workouts: readonly WorkoutDraft[]) => ({
+  count: workouts.length,
+  durationS: workouts.reduce((sum, workout) => sum + workout.durationS, 0),
+  distanceM: workouts.reduce((sum, workout) => sum + (workout.distanceM ?? 0), 0),
+});

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ChoiceChips } from '@/components/chip';
+import { Column, Row } from '@/components/layout';
+import { EmptyState } from '@/components/notice';
+import { Heading, Text } from '@/components/text';
+import { WhenLoaded } from '@/components/when-loaded';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useProfile } from '@/hooks/use-profile';
+import { dateText } from '@/services/format';
+
+import { KINDS, useWorkoutList, type Kind, type ListItem } from './use-workout-list';
+import { workoutLine } from './workout-display';
+import { WorkoutRow } from './workout-row';
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm, paddingBottom: SIZE.tabBar },
+  month: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, paddingHorizontal: SPACE.xxs, rowGap: 0 },
+  workout: { paddingBottom: SPACE.xs },
+});
+
+/** A filter replaces the rows, and the list should not chase one that stays. */
+const STAY_PUT = { disabled: true };
+
+function Item({ item }: { item: ListItem }) {
+  const units = useProfile().unitSystem;
+  return item.type === 'workout' ? (
+    <Column style={styles.workout}>
+      <WorkoutRow workout={item.workout} band={item.band} />
+    </Column>
+  ) : (
+    <Row spread wrap style={styles.month}>
+      <Heading variant="strong">{dateText(`${item.key}-01`, 'month')}</Heading>
+      <Text variant="small" tone="supporting">
+        {workoutLine(item.totals, units)}
+      </Text>
+    </Row>
+  );
+}
+
+export function WorkoutList({ months, header }: { months: readonly string[]; header: ReactNode }) {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<Kind>('all');
+  const { items, read, loadMore } = useWorkoutList(months, kind);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => <Item item={item} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={STAY_PUT}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="md">
+          {header}
+          <ChoiceChips
+            label={t('workouts.list.filter')}
+            choices={KINDS.map((value) => ({ value, label: t(`workouts.list.filters.${value}`) }))}
+            value={kind}
+            onChange={setKind}
+          />
+        </Column>
+      }
+      ListFooterComponentStyle={styles.month}
+      ListFooterComponent={
+        <WhenLoaded read={read}>
+          {items.length === 0 && (
+            <EmptyState
+              title={t(kind === 'all' ? 'workouts.list.none' : 'workouts.list.noneOfKind')}
+              text={t(kind === 'all' ? 'workouts.list.noneText' : 'workouts.list.noneOfKindText')}
+            />
+          )}
+        </WhenLoaded>
+      }
+    />
+  );
+}

@@ -1,0 +1,152 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, IconButton } from '@/components/button';
+import { HeroCard } from '@/components/card';
+import { ChoiceChips } from '@/components/chip';
+import { IconTile } from '@/components/icon';
+import { Row } from '@/components/layout';
+import { OptionCard } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Sheet } from '@/components/sheet';
+import { Heading, Text } from '@/components/text';
+import { Spinner } from '@/components/when-loaded';
+import { MAX_FIT_MB } from '@/core/fit';
+import { MAX_LAPS } from '@/core/schemas';
+import { useRecordMonths } from '@/hooks/use-records';
+import { numberText } from '@/services/format';
+
+import { RecentTraining } from './recent-training';
+import { useFitImport, type FitImport } from './use-fit-import';
+import { WorkoutList } from './workout-list';
+
+const styles = StyleSheet.create({ equal: { flexGrow: 1 } });
+
+const openConnections = () => router.push('/connections');
+const yearOf = (month: string) => month.slice(0, 4);
+
+function ImportProblem({ problem }: Pick<FitImport, 'problem'>) {
+  const { t } = useTranslation();
+  return (
+    problem && (
+      <Notice
+        kind="error"
+        title={t('workouts.import.failed', {
+          name: problem.fileName ?? t('workouts.import.thatFile'),
+        })}
+        text={t(`workouts.import.problems.${problem.code}`, {
+          limit: MAX_FIT_MB,
+          laps: numberText(MAX_LAPS),
+        })}
+      />
+    )
+  );
+}
+
+function FirstWorkout({ start, busy, problem }: FitImport) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('workouts.title')}>
+      <HeroCard>
+        <IconTile name="stopwatch" size={52} />
+        <Heading variant="hero">{t('workouts.list.emptyTitle')}</Heading>
+        <Text tone="supporting">{t('workouts.list.emptyText')}</Text>
+      </HeroCard>
+      <ImportProblem problem={problem} />
+      <OptionCard
+        recommended
+        icon="document-attach"
+        title={t('workouts.import.action')}
+        note={t('workouts.list.importNote')}
+        disabled={busy}
+        onPress={start}
+      />
+      <OptionCard
+        icon="link"
+        hue="water"
+        title={t('workouts.list.connect')}
+        note={t('workouts.list.connectNote')}
+        onPress={openConnections}
+      />
+      {busy && <Spinner />}
+    </Screen>
+  );
+}
+
+export function WorkoutsScreen() {
+  const { t } = useTranslation();
+  const fitImport = useFitImport();
+  const months = useRecordMonths('workout');
+  const [choosingYear, setChoosingYear] = useState(false);
+  const [pastYear, setPastYear] = useState<string | null>(null);
+  if (months.length === 0) return <FirstWorkout {...fitImport} />;
+
+  const years = [...new Set(months.map(yearOf))].reverse();
+  const header = pastYear ? (
+    <Notice
+      title={t('workouts.list.upTo', { year: pastYear })}
+      action={{ label: t('workouts.list.backToLatest'), onPress: () => setPastYear(null) }}
+    />
+  ) : (
+    <>
+      <RecentTraining />
+      <Row wrap>
+        <Button
+          compact
+          icon="document-attach"
+          label={t('workouts.import.action')}
+          busy={fitImport.busy}
+          onPress={fitImport.start}
+          style={styles.equal}
+        />
+        <Button
+          compact
+          variant="soft"
+          icon="link"
+          label={t('workouts.list.connections')}
+          onPress={openConnections}
+          style={styles.equal}
+        />
+      </Row>
+      <ImportProblem problem={fitImport.problem} />
+    </>
+  );
+
+  return (
+    <Screen
+      fixed
+      title={t('workouts.title')}
+      actions={
+        years.length > 1 && (
+          <IconButton
+            icon="calendar-outline"
+            label={t('workouts.list.goToYear')}
+            onPress={() => setChoosingYear(true)}
+          />
+        )
+      }
+    >
+      <WorkoutList
+        key={pastYear}
+        months={months.filter((month) => !pastYear || yearOf(month) <= pastYear)}
+        header={header}
+      />
+      {choosingYear && (
+        <Sheet title={t('workouts.list.goToYear')} onClose={() => setChoosingYear(false)}>
+          <ChoiceChips
+            label={t('workouts.list.year')}
+            choices={years.map((year) => ({ value: year, label: year }))}
+            value={pastYear ?? years[0] ?? null}
+            onChange={(year) => {
+              setPastYear(year === years[0] ? null : year);
+              setChoosingYear(false);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
