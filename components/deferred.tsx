@@ -11,7 +11,18 @@ export function deferred<Props extends object>(
 ): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
   const remember = async () => (loaded = await load());
-  const Lazy = lazy(async () => ({ default: await remember() }));
+  // `lazy` remembers a failed fetch for good, so a retry needs a new one.
+  const attempt = () =>
+    lazy(() =>
+      remember().then(
+        (component) => ({ default: component }),
+        (error: unknown) => {
+          Lazy = attempt();
+          throw error;
+        },
+      ),
+    );
+  let Lazy = attempt();
   loaders.push(remember);
 
   return function Deferred(props: Props) {

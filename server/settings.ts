@@ -19,6 +19,8 @@ const serverSettings = databaseSettings.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUSTED_PROXIES: z.string().default('loopback,uniquelocal'),
+  /** The crash-report address that the web app was built with; the content policy must allow it. */
+  EXPO_PUBLIC_SENTRY_DSN: secureUrl.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

@@ -25,6 +25,8 @@ export interface AppServices {
   openStorage: (database: string) => KeyValueStorage;
   joinPeers: (database: string) => Peers;
   vault: Vault;
+  /** Deletes the copies that picking and sharing files left on the device. */
+  clearFileCopies: () => void;
   presence: Presence;
   billing: Billing;
   /** Null where the platform has no health store. */

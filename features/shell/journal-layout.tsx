@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useStore } from 'zustand';
 
+import { guardScreen } from '@/features/crash';
 import { DeviceHealthSync } from '@/features/device-health';
 import { ProfileGate } from '@/features/profiles';
 import { ReminderScheduler } from '@/features/reminders';
@@ -20,7 +21,7 @@ export function JournalLayout() {
     <SessionContext key={state.session.signedIn.token} value={state.session}>
       <ProfileGate>
         <QueryScope>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenLayout={guardScreen} screenOptions={{ headerShown: false }} />
         </QueryScope>
       </ProfileGate>
       <ReminderScheduler />

@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { guardScreen } from '@/features/crash';
 import { themedStyles } from '@/hooks/use-theme';
 import { tick } from '@/services/haptics';
 
@@ -73,6 +74,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function TabsLayout() {
   return (
     <Tabs
+      screenLayout={guardScreen}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >

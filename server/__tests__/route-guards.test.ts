@@ -10,7 +10,16 @@ import { accounts } from '@/server/account/tables';
 import { grantPremium } from '@/server/premium';
 
 /** Every other route needs a token. A new public route has to be added here on purpose. */
-const PUBLIC = ['GET /health', 'POST /auth/email-link', 'POST /auth/verify'];
+const PUBLIC = [
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
+  'GET /health',
+  'POST /auth/email-link',
+  'POST /auth/passkey/sign-in',
+  'POST /auth/passkey/sign-in-options',
+  'POST /auth/pin-reset',
+  'POST /auth/verify',
+];
 
 const TODAY = localDateOf(Date.now());
 const routes = [];

@@ -9,6 +9,7 @@ const YEAR_S = 365 * 24 * 60 * 60;
 /** The headers that tell a browser what it may load, send and keep. */
 export async function protect(app: App, settings: Settings): Promise<void> {
   const self = "'self'";
+  const sentry = settings.EXPO_PUBLIC_SENTRY_DSN;
   await app.register(helmet, {
     hsts: settings.PUBLIC_URL.startsWith('https:') && { maxAge: YEAR_S },
     // A provider's consent page opens in a window that reports back to the app.
@@ -20,7 +21,7 @@ export async function protect(app: App, settings: Settings): Promise<void> {
         // React Native for Web writes its style sheet while it runs.
         styleSrc: [self, "'unsafe-inline'"],
         imgSrc: [self, 'data:', 'blob:'],
-        connectSrc: [self, 'blob:'],
+        connectSrc: [self, 'blob:', ...(sentry ? [new URL(sentry).origin] : [])],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: [self],

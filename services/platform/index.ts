@@ -4,6 +4,7 @@ import { SERVER_URL } from '@/constants/config';
 import type { AppServices } from '@/services/app-services';
 import { unavailableBilling } from '@/services/billing';
 import { platformHealth } from '@/services/device-health';
+import { files } from '@/services/files';
 import { newId } from '@/services/ids';
 
 import { joinPeers } from './peers';
@@ -18,6 +19,7 @@ export const platformServices: AppServices = {
   openStorage: createAsyncStorage,
   joinPeers,
   vault,
+  clearFileCopies: () => files.clearCopies(),
   presence,
   billing: unavailableBilling,
   deviceHealth: platformHealth,

@@ -63,6 +63,7 @@ export function createSessions(world: SessionWorld) {
       const allSent = countRows(dirty) + countRows(refused) === 0;
       await close(cause === 'deleted' || (cause === 'chosen' && allSent));
       await vault.write(null);
+      world.clearFileCopies();
       become({ status: 'signedOut', cause });
     });
 

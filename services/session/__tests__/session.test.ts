@@ -34,6 +34,7 @@ beforeEach(async () => {
     now: Date.now,
     newId: randomUUID,
     openStorage: (name) => (databases[name] ??= createMemoryStorage()),
+    clearFileCopies: () => {},
     joinPeers: () => NO_PEERS,
     vault: { read: async () => secret, write: async (value) => void (secret = value) },
     presence: { onConnectivity: () => () => {}, onForeground: () => () => {} },
