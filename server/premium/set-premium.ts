@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { accounts } from '@/server/account/tables';
+import { followPremium } from '@/server/connections/status';
 import type { Queryable } from '@/server/db';
 
 import type { VerifiedPurchase } from './purchase-verifier';
@@ -12,11 +13,12 @@ interface Context {
 
 /** The one way that an account's Premium changes. */
 export async function setPremium(
-  { db }: Context,
+  context: Context,
   accountId: string,
   premium: VerifiedPurchase,
 ): Promise<void> {
-  await db.update(accounts).set(premium).where(eq(accounts.id, accountId));
+  await context.db.update(accounts).set(premium).where(eq(accounts.id, accountId));
+  await followPremium(context, accountId);
 }
 
 /** Premium that nobody bought has no period. Without an end it lasts until it is ended. */
