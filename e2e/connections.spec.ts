@@ -1,0 +1,110 @@
+import { addDays } from '@/core/dates';
+import { connect } from '@/dev/providers/connect';
+import { sampleHevy } from '@/dev/providers/sample/hevy';
+import { plannedTrackSession, stravaStub } from '@/dev/providers/sample/intervals';
+import { DEV_WEB_ROOT } from '@/dev/testing/browser';
+import { startTestBackend } from '@/dev/testing/test-backend';
+import { endPremium, grantPremium } from '@/server/premium';
+
+import { expect, expectAccessible, goOffline, openAs, returnToApp, test, today } from './fixtures';
+
+const cardOf = (page, name: string) => page.getByRole('group', { name });
+const press = (within, name: string) => within.getByRole('button', { name }).click();
+
+test('acceptance 10: when Premium expires the connection shows paused and its workouts remain', async ({
+  page,
+  backend,
+  user,
+}) => {
+  const yesterday = addDays(today(), -1);
+  const { activity, event } = plannedTrackSession(yesterday);
+  backend.providers.intervals.signUp({
+    activities: [activity, stravaStub('9001', `${yesterday}T18:00:00`)],
+    events: [event],
+  });
+  await grantPremium(backend.context, user.account.id);
+  await openAs(page, user, '/connections');
+  const card = cardOf(page, 'Intervals.icu');
+
+  await press(card, 'Connect');
+  await page.getByRole('link', { name: 'Deny' }).click();
+  await expect(page.getByText('Access was not allowed')).toBeVisible();
+  await press(card, 'Connect');
+  await page.getByRole('link', { name: 'Allow' }).click();
+  await expect(card).toContainText('Last sync');
+  await expect(card).toContainText('1 activity came through Strava');
+  await expect(page).toHaveURL('/connections');
+
+  await endPremium(backend.context, user.account.id);
+  await returnToApp(page);
+  await expect(card).toContainText('Paused');
+  await expect(card.getByRole('button')).toHaveText(['Disconnect']);
+  await expectAccessible(page);
+
+  await press(page, 'See your workouts');
+  await expect(page.getByRole('button', { name: /Track session/ })).toBeVisible();
+});
+
+test('a failed sync says what to do, and disconnecting keeps what came in', async ({
+  page,
+  backend,
+  user,
+}) => {
+  const lifter = backend.providers.hevy.signUp(sampleHevy());
+  await grantPremium(backend.context, user.account.id);
+  await connect(user, 'strength_logger');
+  await openAs(page, user, '/connections');
+  const card = cardOf(page, 'Hevy');
+
+  lifter.endTokens('access');
+  lifter.endTokens('refresh');
+  await press(card, 'Sync now');
+  await expect(card.getByRole('alert')).toContainText('Connect again to carry on');
+
+  await goOffline(page);
+  await expect(page.getByText('Connecting and syncing need the internet')).toBeVisible();
+  await expect(card.getByRole('button', { name: 'Connect again' })).toBeDisabled();
+  await page.context().setOffline(false);
+
+  await press(card, 'Disconnect');
+  await expect(page.getByRole('dialog')).toContainText('Disconnect Hevy?');
+  await expectAccessible(page);
+  await press(page.getByRole('dialog'), 'Disconnect');
+  await expect(card).toContainText('remove the app or the key in your Hevy settings');
+  expect(await user.stored('workout')).toHaveLength(lifter.data.workouts.length);
+});
+
+test('a server without OAuth clients takes a personal key, and says what it is not set up for', async ({
+  page,
+}) => {
+  const backend = await startTestBackend({
+    webRoot: DEV_WEB_ROOT,
+    environment: {
+      INTERVALS_CLIENT_ID: '',
+      INTERVALS_CLIENT_SECRET: '',
+      INTERVALS_PERSONAL_KEYS: 'true',
+      POLAR_CLIENT_ID: '',
+      POLAR_CLIENT_SECRET: '',
+    },
+  });
+  try {
+    const user = await backend.createUser();
+    await grantPremium(backend.context, user.account.id);
+    await openAs(page, user, `${backend.url}/connections`);
+    await expect(cardOf(page, 'Polar')).toContainText('This server is not set up for Polar');
+
+    await press(cardOf(page, 'Intervals.icu'), 'Connect');
+    const sheet = page.getByRole('dialog');
+    await sheet.getByLabel('API key').fill('mistyped');
+    await press(sheet, 'Connect');
+    await expect(sheet.getByRole('alert')).toContainText('did not accept this key');
+    await expectAccessible(page);
+
+    await sheet.getByLabel('API key').fill('sample');
+    await press(sheet, 'Connect');
+    await expect(cardOf(page, 'Intervals.icu')).toContainText('Last sync');
+  } finally {
+    await page.close();
+    await backend.stop();
+  }
+});
