@@ -7,8 +7,8 @@ import {
   type DateSpan,
   type LocalDate,
 } from '@/core/dates';
-import type { MetricDef } from '@/core/metrics';
 import type { Experiment } from '@/core/schemas';
+import { meanOf } from '@/core/trends';
 import { roundTo } from '@/core/units';
 
 export const BASELINE_DAYS = 14;
@@ -24,7 +24,7 @@ export const plannedSpan = ({ startDate, days }: Omit<Schedule, 'abandonedOn'>):
   to: addDays(startDate, days - 1),
 });
 
-export const baselineSpan = ({ startDate }: Schedule): DateSpan =>
+const baselineSpan = ({ startDate }: Schedule): DateSpan =>
   spanEnding(addDays(startDate, -1), BASELINE_DAYS);
 
 /** It follows from the date, so it is right on every device without anything being written. */
@@ -35,25 +35,26 @@ export function experimentStatus(experiment: Schedule, today: LocalDate): Experi
 }
 
 /** How many of its days have begun, up to the one on which it was abandoned. */
-export function daysElapsed(experiment: Schedule, today: LocalDate): number {
+function daysElapsed(experiment: Schedule, today: LocalDate): number {
   const begun = daysBetween(experiment.startDate, experiment.abandonedOn ?? today) + 1;
   return Math.min(experiment.days, Math.max(0, begun));
 }
 
+/** The days before it and its own, which end early if it was abandoned. */
+export const observedSpan = (experiment: Schedule): DateSpan => ({
+  from: baselineSpan(experiment).from,
+  to: addDays(experiment.startDate, daysElapsed(experiment, plannedSpan(experiment).to) - 1),
+});
+
 /** The days that have begun, oldest first. */
-export const elapsedDates = (experiment: Schedule, today: LocalDate): LocalDate[] =>
+const elapsedDates = (experiment: Schedule, today: LocalDate): LocalDate[] =>
   datesIn(plannedSpan({ ...experiment, days: daysElapsed(experiment, today) }));
 
-/** Whole minutes, whole numbers from 100 up, and otherwise one decimal. */
-const asShown = (value: number, kind: MetricDef['kind']) =>
-  roundTo(value, kind === 'duration' || Math.abs(value) >= 100 ? 0 : 1);
+/** How the metric's values are written. Two are equal if they read the same. */
+type Format = (value: number) => string;
 
-export function meetsTarget(
-  { operator, target }: Target,
-  kind: MetricDef['kind'],
-  value: number,
-): boolean {
-  if (operator === 'eq') return asShown(value, kind) === asShown(target, kind);
+export function meetsTarget({ operator, target }: Target, value: number, format: Format): boolean {
+  if (operator === 'eq') return format(value) === format(target);
   // Rounded because a day's sum, such as 0.1 + 0.2, can miss its target by a floating-point error.
   const excess = roundTo(value - target, 6);
   return operator === 'gte' ? excess >= 0 : excess <= 0;
@@ -69,13 +70,13 @@ export interface Adherence {
 
 export function adherence(
   experiment: Schedule & Target,
-  kind: MetricDef['kind'],
   series: DailySeries,
   today: LocalDate,
+  format: Format,
 ): Adherence {
   const dates = elapsedDates(experiment, today);
   const values = dates.flatMap((date) => series.get(date) ?? []);
-  const met = values.filter((value) => meetsTarget(experiment, kind, value)).length;
+  const met = values.filter((value) => meetsTarget(experiment, value, format)).length;
   return {
     elapsed: dates.length,
     met,
@@ -91,7 +92,8 @@ export interface BeforeAndDuring {
   means: { before: number; during: number } | null;
 }
 
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
+const reportedMean = (values: number[]) =>
+  values.length < MIN_DAYS_PER_SIDE ? null : meanOf(values);
 
 /** The outcome during the experiment against the two weeks before it. */
 export function beforeAndDuring(
@@ -104,9 +106,12 @@ export function beforeAndDuring(
     dates.flatMap((date) => (excluded.has(date) ? [] : (outcome.get(date) ?? [])));
   const before = valuesOn(datesIn(baselineSpan(experiment)));
   const during = valuesOn(elapsedDates(experiment, today));
-  const enough = Math.min(before.length, during.length) >= MIN_DAYS_PER_SIDE;
+  const [meanBefore, meanDuring] = [reportedMean(before), reportedMean(during)];
   return {
     days: { before: before.length, during: during.length },
-    means: enough ? { before: mean(before), during: mean(during) } : null,
+    means:
+      meanBefore === null || meanDuring === null
+        ? null
+        : { before: meanBefore, during: meanDuring },
   };
 }

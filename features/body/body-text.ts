@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/core/dates';
+import { daysBetween, type LocalDate } from '@/core/dates';
 import {
   FEET_AND_INCHES,
   inUnit,
@@ -8,7 +8,7 @@ import {
   type Amount,
   type Compound,
 } from '@/core/units';
-import { numberText, spanText } from '@/services/format';
+import { dateText, numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
 import type { BodyType } from './body-types';
@@ -95,6 +95,8 @@ export function changeText(type: BodyType, difference: number, decimals?: number
   return i18n.t(difference > 0 ? 'body.plus' : 'body.minus', { text });
 }
 
-/** "4 Jan", with its year if that is another. */
+const YEARLESS_DAYS = 183;
+
+/** "4 Jan", with its year once that is no longer obvious. */
 export const shortDate = (date: LocalDate, today: LocalDate): string =>
-  spanText({ from: date, to: date }, today);
+  dateText(date, daysBetween(date, today) > YEARLESS_DAYS ? 'withYear' : 'short');

@@ -1,0 +1,1 @@
+export { ExperimentScreen as default } from '@/features/experiments';

@@ -1,0 +1,1 @@
+export { ExperimentsScreen as default } from '@/features/experiments';

@@ -1,0 +1,1 @@
+export { ExperimentFormScreen as default } from '@/features/experiments';

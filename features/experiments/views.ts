@@ -1,0 +1,3 @@
+export { ExperimentFormScreen } from './experiment-form-screen';
+export { ExperimentScreen } from './experiment-screen';
+export { ExperimentsScreen } from './experiments-screen';
