@@ -20,9 +20,9 @@ export const useStepperStyles = themedStyles((theme) => ({
   },
   largeButton: { height: SIZE.control, width: 48, borderRadius: RADIUS.inset },
   figures: { justifyContent: 'center', rowGap: 0 },
-  figure: { alignItems: 'baseline', maxWidth: '100%' },
+  figure: { alignItems: 'baseline', justifyContent: 'center', maxWidth: '100%', rowGap: 0 },
   input: {
-    flexShrink: 1,
+    maxWidth: '100%',
     minWidth: SIZE.touch,
     minHeight: SIZE.touch,
     padding: 0,

@@ -16,6 +16,7 @@ import { InputContext, useFieldStyles } from './text-field';
 const REPEAT = { afterMs: 400, everyMs: 80 };
 const DIGIT_WIDTH_EM = 0.62;
 const MAX_FONT_SCALE = 1.4;
+const NARROW_BELOW = 360;
 
 interface StepButtonProps {
   label: string;
@@ -70,6 +71,12 @@ interface StepperProps {
   invalid?: boolean;
 }
 
+function largestFitting(figures: StepperProps['figures'], screenWidth: number): keyof typeof TYPE {
+  const narrow = screenWidth < NARROW_BELOW;
+  if (figures.length > 1) return narrow ? 'title' : 'page';
+  return figures.some(({ text }) => text.length > (narrow ? 4 : 5)) ? 'page' : 'figure';
+}
+
 /** A number to nudge or to type. */
 export function Stepper({
   label,
@@ -86,11 +93,12 @@ export function Stepper({
   const { t } = useTranslation();
   const theme = useTheme();
   const { Input } = use(InputContext);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const window = useWindowDimensions();
   const [focused, setFocused] = useState(false);
 
-  const { fontSize = 0, fontFamily } =
-    TYPE[large ? (figures.length > 1 ? 'page' : 'figure') : 'value'];
+  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
+  const variant = large ? largestFitting(figures, window.width / fontScale) : 'value';
+  const { fontSize = 0, fontFamily } = TYPE[variant];
   const widthOf = (text: string) =>
     ((text || '000').length - (/[.,]/.test(text) ? 0.45 : 0)) *
     fontSize *
@@ -115,7 +123,7 @@ export function Stepper({
       />
       <Row fill wrap gap="xxs" style={styles.figures}>
         {figures.map(({ text, unit }, index) => (
-          <Row key={index} gap="xxs" style={styles.figure}>
+          <Row key={index} wrap gap="xxs" style={styles.figure}>
             <Input
               aria-label={unit ? t('body.stepper.figure', { label, unit }) : label}
               aria-invalid={invalid}

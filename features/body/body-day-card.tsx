@@ -7,9 +7,10 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
+import { WhenLoaded } from '@/components/when-loaded';
 import { inOrder } from '@/core/body';
 import type { LocalDate } from '@/core/dates';
-import { useDayRecords } from '@/hooks/use-records';
+import { useRecords } from '@/hooks/use-records';
 
 import { amountText } from './body-text';
 import { DeferredReadingSheet } from './deferred-views';
@@ -19,11 +20,13 @@ import { useWeightType } from './use-body-types';
 export function BodyDayCard({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
   const type = useWeightType();
-  const readings = useDayRecords('measurement', date, (row) => row.type === 'weight');
+  const { rows, ...read } = useRecords('measurement', { from: date, to: date });
+  const readings = rows.filter((row) => row.type === 'weight');
   const [adding, setAdding] = useState(false);
   const latest = inOrder(readings).at(-1);
   const add = () => setAdding(true);
 
+  if (read.status === 'failed') return <WhenLoaded read={read}>{null}</WhenLoaded>;
   return (
     <Card role="group" aria-label={type.name}>
       <Row>

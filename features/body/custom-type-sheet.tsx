@@ -68,8 +68,10 @@ export function CustomTypeSheet({ editing, readingCount = 0, onClose }: Props) {
     if (!editing) router.push(`/body/${id}`);
   });
 
-  async function erase(custom: MeasurementType) {
-    const erased = await save(
+  function erase(custom: MeasurementType) {
+    onClose();
+    router.dismissTo('/body');
+    return save(
       async (read) => {
         const edits = [remove('measurementType', custom)];
         for (const kind of ['goal', 'measurement'] as const) {
@@ -81,7 +83,6 @@ export function CustomTypeSheet({ editing, readingCount = 0, onClose }: Props) {
       },
       t('body.custom.deleted', { name: custom.name }),
     );
-    if (erased) router.dismissTo('/body');
   }
 
   if (editing && deleting) {

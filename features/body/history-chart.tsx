@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/notice';
 import type { History } from '@/core/body';
 import { isWithin, type DailySeries, type DateSpan, type LocalDate } from '@/core/dates';
 import { eventSpanWithin } from '@/core/events';
-import { RANGES, rangeSpan, seriesWithin } from '@/core/trends';
+import { RANGES, rangeSpan, seriesWithin, type Range } from '@/core/trends';
 import { inUnit } from '@/core/units';
 import { usePreference } from '@/hooks/use-preference';
 import { useRecords } from '@/hooks/use-records';
@@ -19,8 +19,7 @@ import type { BodyType } from './body-types';
 import { goalText } from './goal-section';
 import { useGoal, useIncludeSickDays } from './use-body-history';
 
-const BODY_RANGES = [...RANGES, 'all'] as const;
-type BodyRange = (typeof BODY_RANGES)[number];
+type BodyRange = Range | 'all';
 
 function spanOf(range: BodyRange, { readings }: History, today: LocalDate): DateSpan {
   const [first = today, last = today] = [readings[0]?.date, readings.at(-1)?.date];
@@ -80,13 +79,16 @@ export function HistoryChart({ type, history }: { type: BodyType; history: Histo
   return (
     <Card>
       <ChoiceChips
-        label={t('body.chart.range')}
+        label={t('insight.range.label')}
         hue={type.hue}
-        choices={BODY_RANGES.map((value) => ({
-          value,
-          label: t(`body.chart.ranges.${value}.label`),
-          spoken: t(`body.chart.ranges.${value}.spoken`),
-        }))}
+        choices={[
+          ...RANGES.map((value) => ({
+            value,
+            label: t(`insight.range.short.${value}`),
+            spoken: t(`insight.range.long.${value}`),
+          })),
+          { value: 'all', label: t('body.chart.all'), spoken: t('body.chart.allTime') },
+        ]}
         value={range}
         onChange={setRange}
       />

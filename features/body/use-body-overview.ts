@@ -1,10 +1,9 @@
 import { derivedValues, historyOf, readingsByType, type History } from '@/core/body';
-import { allLoaded, useRecords } from '@/hooks/use-records';
 
 import type { BodyType } from './body-types';
-import { ALL_TIME, useExcludedDays, useIsChild } from './use-body-history';
+import { useExcludedDays, useIsChild } from './use-body-history';
 import { useBodyTypes } from './use-body-types';
-import { usePastDigest } from './use-past-digest';
+import { useDigestedReadings } from './use-digested-readings';
 
 export interface TypeOverview {
   type: BodyType;
@@ -19,17 +18,16 @@ export function useBodyOverview() {
   const types = useBodyTypes();
   const child = useIsChild();
   const excluded = useExcludedDays();
-  const { past, before, ...pastRead } = usePastDigest();
-  const { rows, ...recentRead } = useRecords('measurement', { from: before, to: ALL_TIME.to });
+  const { readings, trends, read } = useDigestedReadings();
 
-  const byType = readingsByType([...(past?.readings ?? []), ...rows]);
+  const byType = readingsByType(readings);
   const overviews = types.map((type): TypeOverview => ({
     type,
-    history: historyOf(byType.get(type.id) ?? [], type.unit, excluded, past?.trends[type.id]),
+    history: historyOf(byType.get(type.id) ?? [], type.unit, excluded, trends[type.id]),
   }));
   return {
     overviews,
     derived: derivedValues(byType, { child }),
-    read: allLoaded(pastRead, recentRead),
+    read,
   };
 }

@@ -109,13 +109,8 @@ export const body = {
     },
   },
   chart: {
-    range: 'Range',
-    ranges: {
-      '4w': { label: '4w', spoken: '4 weeks' },
-      '12w': { label: '12w', spoken: '12 weeks' },
-      '1y': { label: '1y', spoken: '1 year' },
-      all: { label: 'All', spoken: 'All time' },
-    },
+    all: 'All',
+    allTime: 'All time',
     reading: 'Reading',
     firstOf: 'first of {{total}}',
     sick: 'Illness',
