@@ -1,5 +1,4 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useGlobalSearchParams } from 'expo-router';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { ProfileAccessContext } from './profile-access';
@@ -20,8 +19,7 @@ function ForgetScreens({ onDone }: { onDone: () => void }) {
 
 /** Renders its children only for an open, unlocked profile, and anew for each. */
 export function ProfileGate({ children }: { children: ReactNode }) {
-  const linkedId = useGlobalSearchParams<{ profile?: string }>().profile;
-  const { profile, access, hasProfiles, locked } = useOpenProfile(linkedId);
+  const { profile, access, hasProfiles, locked } = useOpenProfile();
   const [screensOwner, setScreensOwner] = useState<string>();
   if (profile && !screensOwner) setScreensOwner(profile.id);
 

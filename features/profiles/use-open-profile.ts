@@ -5,6 +5,7 @@ import { useSession } from '@/hooks/use-session';
 
 import type { ProfileAccess } from './profile-access';
 import { useLongAbsence } from './use-long-absence';
+import { useProfileLinks } from './use-profile-links';
 
 const LAST_OPENED = ['account', 'openProfile'] as const;
 
@@ -15,7 +16,7 @@ interface Visit {
 }
 
 /** Which profile is open: the one a link names, the one last chosen, or the only one. */
-export function useOpenProfile(linkedId: string | undefined) {
+export function useOpenProfile() {
   const { journal } = useSession();
   const profiles = useProfiles();
   const [visit, setVisit] = useState<Visit>(() => ({
@@ -23,8 +24,14 @@ export function useOpenProfile(linkedId: string | undefined) {
     entered: [],
   }));
 
+  // A link counts once, when it arrives, so that another profile can be chosen afterwards.
+  const links = useProfileLinks();
+  const [followedLinks, setFollowedLinks] = useState('');
+  const arrived = links !== followedLinks && profiles.length > 0;
+  if (arrived) setFollowedLinks(links);
+
   const profile =
-    profiles.find(({ id }) => id === linkedId) ??
+    profiles.find(({ id }) => arrived && links.includes(id) && id !== visit.profileId) ??
     profiles.find(({ id }) => id === visit.profileId) ??
     (profiles.length === 1 ? profiles[0] : undefined);
   const profileId = profile?.id;
