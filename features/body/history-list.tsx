@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/layout';
+import { LongList } from '@/components/long-list';
 import { Tappable } from '@/components/tappable';
 import { Heading, Text } from '@/components/text';
 import type { History } from '@/core/body';
@@ -120,7 +120,7 @@ export function HistoryList({ header, ...props }: Props & { header: ReactElement
   const styles = useHistoryStyles();
   const { readings, days } = props.history;
   return (
-    <FlashList
+    <LongList
       data={itemsOf(readings)}
       keyExtractor={(item) => (typeof item === 'number' ? `${readings[item]?.id}` : item.month)}
       getItemType={(item) => typeof item}
