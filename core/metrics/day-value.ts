@@ -5,7 +5,7 @@ import type { Source } from '@/core/schemas';
 import type { MetricDef } from './built-ins';
 import type { EntryDraft } from './entries';
 
-const SOURCE_PRIORITY: readonly Source[] = [
+export const SOURCE_PRIORITY: readonly Source[] = [
   'manual',
   'file_import',
   'health_platform',

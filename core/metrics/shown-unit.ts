@@ -2,7 +2,7 @@ import type { UnitSystem } from '@/core/schemas';
 
 import { builtInKeyOf, type MetricDef } from './built-ins';
 
-const ML_PER_US_FLUID_OUNCE = 29.5735295625;
+export const ML_PER_US_FLUID_OUNCE = 29.5735295625;
 
 export interface ShownUnit {
   name: string | null;

@@ -1,5 +1,11 @@
 import { datesIn, type LocalDate } from '@/core/dates';
-import { builtInMetricId, dayEntry, type BuiltInKey } from '@/core/metrics';
+import {
+  builtInMetric,
+  builtInMetricId,
+  dayEntry,
+  toggleEmotion,
+  type BuiltInKey,
+} from '@/core/metrics';
 import { naturalId, put, type Edit } from '@/core/records';
 import type { Source } from '@/core/schemas';
 
@@ -9,6 +15,13 @@ type Values = Partial<Record<BuiltInKey, number>>;
 
 const rating = (value: number) => Math.min(5, Math.max(1, Math.round(value)));
 const toNearest = (step: number, value: number) => Math.max(step, Math.round(value / step) * step);
+
+function emotionFor({ mood = 3, stress = 3, energy = 3 }: Values): string | null {
+  if (mood === 5) return 'happy';
+  if (stress >= 4) return 'anxious';
+  if (stress === 1) return 'calm';
+  return mood < 3 && energy < 3 ? 'tired' : null;
+}
 
 function dayEntries(story: Story, date: LocalDate): Edit[] {
   const { profileId } = story;
@@ -50,8 +63,15 @@ function dayEntries(story: Story, date: LocalDate): Edit[] {
         ),
       ),
     );
-  const typed = date === story.span.to ? morning : chance(0.05) ? {} : { ...morning, ...evening };
-  return [...entries('manual', typed), ...entries('health_platform', watch)];
+  const typed: Values =
+    date === story.span.to ? morning : chance(0.05) ? {} : { ...morning, ...evening };
+  const emotion = emotionFor(typed);
+  const mood = { metric: builtInMetric(profileId, 'mood'), date, entries: [] };
+  return [
+    ...entries('manual', typed),
+    ...(emotion ? toggleEmotion(mood, emotion) : []),
+    ...entries('health_platform', watch),
+  ];
 }
 
 export function demoDailyLog(story: Story): Edit[] {

@@ -8,7 +8,7 @@ import type { JournalEvent } from '@/core/schemas';
 import { useToday } from '@/hooks/use-today';
 import { spanText } from '@/services/format';
 
-const LOOKS: Record<JournalEvent['type'], { hue: HueName; icon: IconName }> = {
+export const EVENT_LOOKS: Record<JournalEvent['type'], { hue: HueName; icon: IconName }> = {
   illness: { hue: 'caution', icon: 'thermometer' },
   travel: { hue: 'water', icon: 'airplane' },
   other: { hue: 'slate', icon: 'bookmark' },
@@ -30,7 +30,7 @@ export function EventRow({ event }: { event: JournalEvent }) {
   });
   return (
     <ListRow
-      {...LOOKS[event.type]}
+      {...EVENT_LOOKS[event.type]}
       title={t(`events.types.${event.type}`)}
       note={event.note ? `${excerptOf(event.note)}\n${when}` : when}
       onPress={() => router.push(`/events/${event.id}`)}

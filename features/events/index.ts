@@ -1,6 +1,7 @@
 import { deferredScreen } from '@/components/deferred';
 
 export { DayEvents } from './day-events';
+export { EVENT_LOOKS } from './event-row';
 
 export const EventsScreen = deferredScreen(
   async () => (await import('./events-screen')).EventsScreen,

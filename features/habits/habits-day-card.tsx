@@ -34,7 +34,7 @@ const useStyles = themedStyles((theme) => ({
   },
   ticked: { borderColor: theme.hues.done.ink, backgroundColor: theme.hues.done.ink },
   name: { alignItems: 'flex-start' },
-  open: { marginRight: -SPACE.sm },
+  open: { marginHorizontal: -SPACE.sm },
 }));
 
 function HabitCheckRow({ habit, date, done }: { habit: HabitDef; date: LocalDate; done: boolean }) {

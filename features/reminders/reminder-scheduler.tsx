@@ -5,6 +5,11 @@ import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
 import { clearReminders, keepRemindersPlanned, onReminderTap } from '@/services/reminders';
 
+function openToday(profile: string) {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate({ pathname: '/', params: { profile } });
+}
+
 /** Plans for every profile, open or not, so it is mounted outside the profile gate. */
 export function ReminderScheduler() {
   const { journal } = useSession();
@@ -19,9 +24,6 @@ export function ReminderScheduler() {
     };
   }, [journal, services]);
 
-  useEffect(
-    () => onReminderTap((profile) => router.navigate({ pathname: '/', params: { profile } })),
-    [],
-  );
+  useEffect(() => onReminderTap(openToday), []);
   return null;
 }
