@@ -1,9 +1,10 @@
 import type { AdminCommand } from './context';
 import { migrateDatabase, openDatabase } from './db';
 import { premiumCommands } from './premium/commands';
+import { restoreCommands } from './restore/commands';
 import { databaseSettings, parseSettings } from './settings';
 
-const COMMANDS: Record<string, AdminCommand> = { ...premiumCommands };
+const COMMANDS: Record<string, AdminCommand> = { ...premiumCommands, ...restoreCommands };
 
 async function main([name = '', ...args]: string[]) {
   const command = COMMANDS[name];

@@ -12,6 +12,7 @@ import {
   type PullReply,
   type PushReply,
 } from '@/core/sync';
+import { deleteOrphanedJobs } from '@/server/account/orphaned-jobs';
 import { revokeConnections } from '@/server/connections/revoke';
 import type { Routes } from '@/server/context';
 
@@ -46,11 +47,12 @@ export const syncRoutes: Routes = (app, context) => {
     },
     async ({ account, body }): Promise<PushReply> => {
       const checked = body.changes.map(checkChange);
+      const deletions = checked.filter(isChange).filter(isProfileDeletion);
       // A profile's provider tokens go with it, so they are revoked while they can still be read.
-      for (const { row } of checked.filter(isChange).filter(isProfileDeletion)) {
-        await revokeConnections(context, account.id, row.id);
-      }
-      return { results: await pushChanges(db, account.id, checked) };
+      for (const { row } of deletions) await revokeConnections(context, account.id, row.id);
+      const results = await pushChanges(db, account.id, checked);
+      if (deletions.length > 0) await deleteOrphanedJobs(db);
+      return { results };
     },
   );
 };
