@@ -1,0 +1,3 @@
+export * from './archive';
+export * from './cells';
+export * from './records';
