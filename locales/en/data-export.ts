@@ -1,1 +1,38 @@
-export const dataExport = {};
+export const dataExport = {
+  title: 'Export',
+  intro: 'Your journal is yours. Take a full copy as a zip, whenever you like.',
+  offline: 'An export needs a connection, so that it holds what all your devices logged.',
+  profile: 'Export this profile',
+  profileNote: 'All of {{name}}’s journal, and no one else’s',
+  everything: 'Export everything',
+  everythingNote_one: 'This profile and your account’s details',
+  everythingNote_other: 'All {{count}} profiles and your account’s details',
+  syncing: 'Sending your latest changes',
+  downloading: 'Packing your journal',
+  soFar: '{{size}} so far',
+  kilobytes: '{{size}} kB',
+  megabytes: '{{size}} MB',
+  ready: 'Your export is ready',
+  file: '{{name}} · {{size}}',
+  downloadAgain: 'Download again',
+  shareAgain: 'Share again',
+  shareFailed: 'The file could not be handed over. Free up some storage and try again.',
+  refused_one: 'The server refused 1 of your changes',
+  refused_other: 'The server refused {{count}} of your changes',
+  refusedText: 'Nothing is missing: see refused-changes.json in the zip.',
+  failed: 'The export did not finish',
+  tooManyRefused:
+    'Too many changes were refused by the server. Retry or discard them in Settings first.',
+  contents: {
+    title: 'In the zip',
+    csv: {
+      title: 'CSV for spreadsheets',
+      text: 'A table for each kind of record. Entries and measurements can be imported again.',
+    },
+    json: { title: 'JSON for other tools', text: 'The same records, with every field.' },
+    open: {
+      title: 'No password',
+      text: 'Anyone who has the file can read it. It holds no PIN and no way to sign in.',
+    },
+  },
+};
