@@ -7,6 +7,7 @@ export interface Axis {
 
 const DECIMAL_STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 15, 20, 25, 30];
 const MINUTE_STEPS = [1, 2, 5, 10, 15, 20];
+const FRACTIONS = [0.001, 0.01, 0.1];
 const HOUR = 60;
 
 /** The axis of two such steps that holds the values, starting on a multiple of `grain`. */
@@ -33,7 +34,7 @@ function durationAxis(low: number, high: number): Axis {
 /** An axis around some values whose ends and middle are round numbers. */
 export function axisFor(
   values: readonly number[],
-  { bounds, duration }: Pick<Quantity, 'bounds' | 'duration'>,
+  { bounds, duration, format }: Pick<Quantity, 'bounds' | 'duration' | 'format'>,
 ): Axis {
   const low = values.reduce((least, value) => Math.min(least, value), bounds?.min ?? Infinity);
   const high = values.reduce((most, value) => Math.max(most, value), bounds?.max ?? -Infinity);
@@ -43,8 +44,10 @@ export function axisFor(
   const margin = high - low < 1e-9 && Math.abs(low) >= 1 ? 1 : 0;
   if (duration) return durationAxis(low - margin, high + margin);
   // Steps are no finer than values are written, or two labels would read the same.
-  const whole = Math.abs(high) >= 100 || values.every(Number.isInteger);
-  return roundAxis(low - margin, high + margin, whole ? 1 : 0.1);
+  const whole = Math.floor(Math.max(-low, high));
+  const fraction = FRACTIONS.find((step) => format(whole + step) !== format(whole));
+  const smallestStep = values.every(Number.isInteger) ? 1 : (fraction ?? 1);
+  return roundAxis(low - margin, high + margin, smallestStep);
 }
 
 /** The values at the three gridlines, from the top. */

@@ -14,7 +14,7 @@ import type { Plot } from './plot';
 /** The plot cannot grow with the text, so its labels grow only a little. The readout grows fully. */
 const MAX_FONT_SCALE = 1.2;
 const LINE_HEIGHT = 14;
-const LETTER_WIDTH = 7;
+const LETTER_WIDTH = 6.5;
 
 const styles = StyleSheet.create({
   label: { lineHeight: LINE_HEIGHT },

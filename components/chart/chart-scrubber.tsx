@@ -8,7 +8,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { readDay, spokenDay } from './chart-text';
 import { clamp, columnWidth, dayAt, xOf, yOf, type Frame } from './geometry';
 import type { Plot } from './plot';
-import { scrubInput } from './scrub-input';
+import { useScrubInput } from './use-scrub-input';
 import { chosenDay, useChosenDay, type Cursor } from './use-cursor';
 
 const DOT = 12;
@@ -53,7 +53,7 @@ export function ChartScrubber({ plot, frame, cursor }: Props) {
 
   const choose = (next: number) =>
     cursor.setState(addDays(plot.span.from, clamp(next, 0, plot.days - 1)));
-  const input = scrubInput({
+  const input = useScrubInput({
     moveTo: (x) => choose(dayAt(x, frame)),
     moveBy: (days) => choose(chosenDay(cursor.getState(), plot) + days),
   });

@@ -17,7 +17,7 @@ export function tickTexts(axis: Axis, { format, formatTick }: Quantity): string[
   const texts = ticks.map((tick) => (formatTick ?? format)(tick));
   return formatTick || texts.every((text) => text.length <= MAX_TICK_LENGTH)
     ? texts
-    : ticks.map((tick) => numberText(tick));
+    : ticks.map((tick) => numberText(tick, 3));
 }
 
 /** The first, the middle and the last day, or their months in a long span. */

@@ -56,6 +56,7 @@ function Overlay({ view, period, chosen, onChange }: Props) {
   const { t } = useTranslation();
   const events = useRecords('event').rows;
   const { range, shiftedId, includeSickDays } = view;
+  const shifted = chosen.find(({ id }) => id === shiftedId);
   const averaged = view.averaged.includes(range);
   const otherAveraged = view.averaged.filter((other) => other !== range);
 
@@ -80,6 +81,13 @@ function Overlay({ view, period, chosen, onChange }: Props) {
           on={includeSickDays}
           onPress={() => onChange({ includeSickDays: !includeSickDays })}
         />
+        {shifted && (
+          <Option
+            on
+            label={t('insight.readings.shift', { name: shifted.name })}
+            onPress={() => onChange({ shiftedId: null })}
+          />
+        )}
       </Row>
     </>
   );

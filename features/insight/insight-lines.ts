@@ -11,7 +11,7 @@ import { lastComparedDay, type Period } from './period';
 const DASHES: readonly Dash[] = ['solid', 'dashed', 'dotted'];
 
 const EVENT_LOOKS: Record<JournalEvent['type'], { hue: HueName; icon: IconName }> = {
-  illness: { hue: 'error', icon: 'thermometer' },
+  illness: { hue: 'caution', icon: 'thermometer' },
   travel: { hue: 'water', icon: 'airplane' },
   other: { hue: 'slate', icon: 'flag' },
 };

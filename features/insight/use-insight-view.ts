@@ -50,11 +50,7 @@ export function useInsightView(): [InsightView, ChangeView] {
 
   const change: ChangeView = (changed) => {
     const { seriesIds, range, averaged, ...rest } = { ...view, ...changed };
-    // A shift is undone from its reading, which any other change may take away.
-    setPassing({
-      ...rest,
-      shiftedId: changed.averaged ? view.shiftedId : (changed.shiftedId ?? null),
-    });
+    setPassing(changed.seriesIds ? { ...rest, shiftedId: null } : rest);
     if (Object.keys(changed).some((key) => key in FIRST_VISIT))
       remember({ seriesIds, range, averaged });
   };

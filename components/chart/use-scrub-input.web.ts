@@ -1,6 +1,6 @@
 import type { KeyboardEvent, PointerEvent } from 'react';
 
-import type { ScrubTarget } from './scrub-input';
+import type { ScrubTarget } from './use-scrub-input';
 
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
@@ -14,7 +14,7 @@ const KEY_STEPS: Record<string, number> = {
 };
 
 /** A finger, a mouse and the keys of a slider. */
-export function scrubInput({ moveTo, moveBy }: ScrubTarget) {
+export function useScrubInput({ moveTo, moveBy }: ScrubTarget) {
   const follow = ({ nativeEvent }: PointerEvent) => moveTo(nativeEvent.offsetX);
   return {
     tabIndex: 0,
