@@ -69,6 +69,8 @@ export async function startSyncJobs(context: ServerContext, stopping: AbortSigna
       await syncConnection(context, job.data.connectionId, stopping).catch((error: unknown) =>
         log.error({ err: error, job: QUEUE }, 'job failed'),
       );
+      // Left to the queue, the id would stay in its archive after its account had been deleted.
+      await jobs.deleteJob(QUEUE, job.id);
     });
   const workers = await Promise.all(Array.from({ length: WORKERS }, startWorker));
 

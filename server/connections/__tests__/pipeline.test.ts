@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
 import { PROVIDER_IDS } from '@/core/connections';
@@ -136,6 +137,19 @@ describe('credentials', () => {
     });
     expect(athlete.wasRevoked()).toBe(true);
     expect(await storedLink(backend, user, 'activity_platform')).toBeUndefined();
+  });
+
+  test('deleting the account revokes them and leaves no link or job', async () => {
+    const { backend, user } = world;
+    const athlete = backend.providers.intervals.signUp();
+    const { id } = await connect(user, PROVIDER);
+    await user.api.delete('/account');
+
+    expect(athlete.wasRevoked()).toBe(true);
+    expect(await storedLink(backend, user, PROVIDER)).toBeUndefined();
+    const jobsLeft = () =>
+      backend.context.db.execute(sql`select id from pgboss.job where singleton_key = ${id}`);
+    await expect.poll(async () => (await jobsLeft()).rows, PATIENTLY).toEqual([]);
   });
 });
 

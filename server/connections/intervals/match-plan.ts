@@ -47,6 +47,8 @@ function fit(step: PlannedStep, laps: Lap[], start: number) {
           relativeError(distanceM, step.distanceM),
           relativeError(durationS, step.durationS),
         );
+    const overrun = durationS > (step.durationS ?? -1) && distanceM > (step.distanceM ?? -1);
+    if (overrun && offLength > LENGTH_TOLERANCE) break;
     const offPace = paceError(step, durationS, distanceM);
     if (offLength > LENGTH_TOLERANCE || (step.kind === 'work' && offPace > PACE_TOLERANCE))
       continue;
