@@ -1,6 +1,8 @@
-import type { Series } from '@/hooks/series';
+import { deferred, deferredScreen } from '@/components/deferred';
 
-export const CompanionScreen = () => null;
-export const AiInsightCard = (_props: { series: readonly Series[]; includeSickDays: boolean }) =>
-  null;
-export const AiConsentRow = () => null;
+const views = () => import('./views');
+
+export const CompanionScreen = deferredScreen(async () => (await views()).CompanionScreen);
+export const WhatIsSentScreen = deferredScreen(async () => (await views()).WhatIsSentScreen);
+export const AiInsightCard = deferred(async () => (await views()).AiInsightCard);
+export const AiConsentRow = deferred(async () => (await views()).AiConsentRow);

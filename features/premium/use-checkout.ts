@@ -6,9 +6,7 @@ import { useIsOffline, useSession } from '@/hooks/use-session';
 import { ApiError } from '@/services/api/api-error';
 import type { Entitlement } from '@/services/billing';
 import { redeem } from '@/services/billing/redeem';
-import { i18n } from '@/services/i18n';
 import type { Session } from '@/services/session';
-import { showToast } from '@/services/toasts';
 
 type Order = { kind: 'purchase'; productId: string } | { kind: 'restore' };
 
@@ -23,9 +21,7 @@ async function settle(
   try {
     const entitlement = await fromStore;
     if (!entitlement) return order.kind === 'purchase' ? 'cancelled' : 'nothing';
-    if (!(await redeem(session, entitlement))) return 'nothing';
-    showToast({ text: i18n.t('premium.welcome') });
-    return null;
+    return (await redeem(session, entitlement)) ? null : 'nothing';
   } catch (error) {
     if (!(error instanceof ApiError)) return 'failed';
     return error.code === 'purchase_not_verified' ? 'refused' : 'unconfirmed';

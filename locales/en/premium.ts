@@ -2,19 +2,19 @@ export const premium = {
   title: 'Premium',
   kicker: 'Sprigday Premium',
   pitch: 'Ask your journal',
-  pitchNote: 'Logging, trends, experiments and export stay free.',
+  pitchNote: 'Logging, trends and export stay free.',
   benefits: {
     companion: {
-      title: 'A companion that knows your days',
-      note: 'Ask about sleep, energy, habits or a workout.',
+      title: 'AI companion',
+      note: 'Ask about your days and runs',
     },
     insights: {
       title: 'AI insights',
-      note: 'Any chart put into words, when you ask.',
+      note: 'Any chart put into words',
     },
     connections: {
-      title: 'Training that syncs itself',
-      note: 'From Intervals.icu, Polar and Hevy.',
+      title: 'Training sync',
+      note: 'Intervals.icu, Polar and Hevy',
     },
   },
   included: 'What you have',
@@ -25,7 +25,6 @@ export const premium = {
   subscribe: { monthly: 'Subscribe monthly', yearly: 'Subscribe yearly' },
   terms: 'Renews until you cancel it in the store. One subscription covers every profile.',
   restore: 'Restore purchases',
-  welcome: 'Premium is on. Enjoy!',
   offline: 'Connect to subscribe or restore a purchase.',
   unavailable: {
     title: 'Purchases are unavailable',

@@ -1,0 +1,1 @@
+export { WhatIsSentScreen as default } from '@/features/companion';

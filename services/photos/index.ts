@@ -1,0 +1,2 @@
+export { pickPhoto } from './pick-photo';
+export type { Upload } from './types';
