@@ -1,33 +1,21 @@
-import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { ForgetScreens, InsteadOfScreens } from './gate-navigation';
 import { ProfileAccessContext } from './profile-access';
 import { FirstRunScreen, WelcomePicker } from './profile-deferred';
 import { ProfileScope } from './profile-scope';
 import { useOpenProfile } from './use-open-profile';
 
-/** Forgets every screen and parameter behind the gate, which leaves Today. */
-function ForgetScreens({ onDone }: { onDone: () => void }) {
-  const navigation = useNavigation();
-  const { key, name } = useRoute();
-  useLayoutEffect(() => {
-    navigation.dispatch(CommonActions.reset({ routes: [{ key, name }] }));
-    onDone();
-  }, [navigation, key, name, onDone]);
-  return null;
-}
-
 /** Renders its children only for an open, unlocked profile, and anew for each. */
 export function ProfileGate({ children }: { children: ReactNode }) {
   const { profile, access, hasProfiles, locked } = useOpenProfile();
-  const [screensOwner, setScreensOwner] = useState<string>();
+  const [screensOwner, setScreensOwner] = useState(profile?.id);
   if (profile && !screensOwner) setScreensOwner(profile.id);
 
-  if (!hasProfiles) return <FirstRunScreen />;
   return (
     <ProfileAccessContext value={access}>
       {!profile ? (
-        <WelcomePicker />
+        <InsteadOfScreens>{hasProfiles ? <WelcomePicker /> : <FirstRunScreen />}</InsteadOfScreens>
       ) : screensOwner === profile.id ? (
         <ProfileScope key={profile.id} profile={profile} locked={locked}>
           {children}

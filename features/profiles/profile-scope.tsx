@@ -6,6 +6,7 @@ import { CoveredContext } from '@/hooks/use-covered';
 import { ProfileContext } from '@/hooks/use-profile';
 import { hideToast, toasts } from '@/services/toasts';
 
+import { InsteadOfScreens } from './gate-navigation';
 import { PrivacyVeil } from './privacy-veil';
 import { LockScreen } from './profile-deferred';
 
@@ -31,15 +32,20 @@ export function ProfileScope({ profile, locked, children }: Props) {
   // A toast and its Undo belong to the profile, and end with its turn.
   useLayoutEffect(() => (locked ? silenceToasts() : hideToast), [locked]);
 
+  if (!entered) {
+    return (
+      <InsteadOfScreens>
+        <LockScreen profile={profile} />
+      </InsteadOfScreens>
+    );
+  }
   return (
     <>
-      {entered && (
-        <View aria-hidden={locked} style={locked ? styles.hidden : styles.shown}>
-          <ProfileContext value={profile}>
-            <CoveredContext value={locked}>{children}</CoveredContext>
-          </ProfileContext>
-        </View>
-      )}
+      <View aria-hidden={locked} style={locked ? styles.hidden : styles.shown}>
+        <ProfileContext value={profile}>
+          <CoveredContext value={locked}>{children}</CoveredContext>
+        </ProfileContext>
+      </View>
       {locked ? <LockScreen profile={profile} /> : profile.pinHash !== null && <PrivacyVeil />}
     </>
   );
