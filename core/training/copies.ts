@@ -21,7 +21,9 @@ export function isSameWorkout(a: WorkoutDraft, b: WorkoutDraft): boolean {
 }
 
 /** What a copy can show, weighted by how much of the breakdown depends on it. */
-const richness = ({ sets, intervals, hrZonesS, avgHr, distanceM }: WorkoutDraft) =>
+const richness = ({ source, sets, intervals, hrZonesS, avgHr, distanceM }: WorkoutDraft) =>
+  // A watch guesses at exercises; in a logger the person has named them.
+  (sets?.length && source === 'strength_logger' ? 16 : 0) +
   (sets?.some((set) => set.weightKg) ? 8 : 0) +
   (sets?.length ? 4 : 0) +
   (intervals.some((lap) => lap.target) ? 4 : 0) +

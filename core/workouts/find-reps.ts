@@ -18,6 +18,8 @@ const GEAR_CHANGE = 1.15;
 const CLEARLY_FASTER = 1.1;
 const SLOWEST_JOG_MPS = 1.8;
 const EASY_SAMPLE_S = 300;
+/** A watch's own lap is a kilometre or more, give or take a stride. */
+const AUTO_LAP_M = 990;
 
 const lapsOf = (laps: Laps, { start, end }: Block) => laps.slice(start, end);
 const timeOf = (laps: Laps) => total(laps.map((lap) => lap.durationS));
@@ -28,7 +30,7 @@ const lapSpeed = (lap: LapSize) => lap.distanceM / lap.durationS;
 /** The scrap between an automatic lap and the end of a rep is too short for a reliable speed. */
 const isRemainder = (previous: LapSize, lap: LapSize) =>
   lap.durationS < 30 &&
-  previous.distanceM >= 990 &&
+  previous.distanceM >= AUTO_LAP_M &&
   isNear(lapSpeed(previous), lapSpeed(lap), 0.25);
 
 /** Every block that begins with a change up (or the start) and ends with a change down (or the end). */
@@ -60,6 +62,8 @@ function repLapCount(surge: Laps, pattern: Laps): number {
     const slowsDown = lapSpeed(beyond) < 0.93 * Math.min(lapSpeed(lap), speedOf(pattern));
     const changesLength =
       isNear(elapsedS, timeOf(pattern), 0.2) && beyond.durationS > 1.3 * lap.durationS;
+    const isPattern = lap.distanceM < AUTO_LAP_M && isNear(lap.durationS, timeOf(pattern), 0.2);
+    if (index === 0 && isPattern && !isNear(lap.distanceM, beyond.distanceM, 0.02)) return 1;
     if (beyond.durationS >= 60 && (slowsDown || changesLength)) return index + 1;
   }
   return surge.length;
@@ -129,14 +133,19 @@ function withoutStrides(laps: Laps, surges: Block[]): Block[] {
     : surges;
 }
 
-/** The watch cut these laps by itself, so a slow one may be no more than a hill or a crossing. */
-const areAutomatic = (...groups: Laps[]) =>
-  (['distanceM', 'durationS'] as const).some((measure) => {
+/** Laps cut by rote, every kilometre or round of a track: a slow one may be just a hill or a crossing. */
+function areRoutine(laps: Laps, ...groups: Laps[]): boolean {
+  const areEqualIn = (measure: keyof LapSize, least: number) => {
     const usual = middle(groups.flat().map((lap) => lap[measure]));
-    return groups.every(
-      (laps) => laps.filter((lap) => isNear(lap[measure], usual, 0.02)).length > 0.6 * laps.length,
+    // The last lap is whatever was left over.
+    const fits = (lap: LapSize) =>
+      isNear(lap[measure], usual, 0.02) || (lap === laps.at(-1) && lap[measure] < usual);
+    return (
+      usual >= least && groups.every((group) => group.filter(fits).length > 0.6 * group.length)
     );
-  });
+  };
+  return areEqualIn('distanceM', 390) || areEqualIn('durationS', 295);
+}
 
 function isTempoRun(laps: Laps, rep: Block): boolean {
   const work = lapsOf(laps, rep);
@@ -147,7 +156,7 @@ function isTempoRun(laps: Laps, rep: Block): boolean {
     speedOf(work) >= 1.18 * easy &&
     timeOf(work) <= 0.7 * timeOf(laps) &&
     [work, ...sides].every((part) => timeOf(part) >= 180) &&
-    (work.length > 1 || !areAutomatic(work, sides.flat()))
+    (work.length > 1 || !areRoutine(laps, work, sides.flat()))
   );
 }
 
@@ -157,12 +166,16 @@ function isIntervalSession(laps: Laps, blocks: Block[]): boolean {
   const [work, rest] = [reps.flat(), rests.flat()];
   const easy = easySpeed(laps, blocks);
 
-  if (areAutomatic(work, rest)) {
+  if (areRoutine(laps, work, rest)) {
     const gap = Math.min(...work.map(lapSpeed)) / Math.max(...rest.map(lapSpeed));
     const hasRhythm = [reps, rests].every((parts) =>
       parts.every((part) => part.length === parts[0]?.length),
     );
-    const standsOut = easy > 0 && speedOf(work) >= 1.2 * easy && gap >= 1.2;
+    const standsOut =
+      easy > 0 &&
+      speedOf(work) >= GEAR_CHANGE * easy &&
+      gap >= 1.2 &&
+      (hasRhythm || reps.length > 2);
     const repeats = hasRhythm && gap >= (reps.length > 3 ? CLEARLY_FASTER : 1.2) && reps.length > 2;
     return timeOf(work) <= 0.7 * timeOf(laps) && (standsOut || repeats);
   }
@@ -176,11 +189,28 @@ function isIntervalSession(laps: Laps, blocks: Block[]): boolean {
   return reps.length > 2 ? areAlike || hasRealRests : areAlike && hasRealRests;
 }
 
+/** A rep beside a quick recovery shows no change of gear, but it is still just like the others. */
+function withLookalikes(laps: Laps, reps: Block[]): Block[] {
+  if (reps.length < 3) return reps;
+  const usualS = middle(reps.map((rep) => timeOf(lapsOf(laps, rep))));
+  const usualSpeed = middle(reps.map((rep) => speedOf(lapsOf(laps, rep))));
+  const lookalikes = laps.flatMap((lap, index) => {
+    const isAlike = isNear(lap.durationS, usualS, 0.1) && isNear(lapSpeed(lap), usualSpeed, 0.08);
+    const isPeak = [laps[index - 1], laps[index + 1]].every(
+      (other) => other && lapSpeed(lap) > 1.06 * lapSpeed(other),
+    );
+    const isApart = reps.every(({ start, end }) => index < start - 1 || index > end);
+    return isAlike && isPeak && isApart ? [{ start: index, end: index + 1 }] : [];
+  });
+  return [...reps, ...lookalikes];
+}
+
 /** The reps among laps of a real length, from the contrast with the laps around them. */
 export function findReps(laps: Laps): Block[] {
   const surges = trimOuterSurges(laps, findSurges(laps));
   const reps = withoutStrides(laps, withoutJogs(laps, surges));
   const [first, second] = reps;
   if (!first) return [];
-  return (second ? isIntervalSession(laps, reps) : isTempoRun(laps, first)) ? reps : [];
+  const isSession = second ? isIntervalSession(laps, reps) : isTempoRun(laps, first);
+  return isSession ? withLookalikes(laps, reps) : [];
 }

@@ -3,11 +3,11 @@ import type { LocalDate } from '@/core/dates';
 import type { GymSet } from '@/core/schemas';
 import type { WorkoutDraft } from '@/core/training';
 
-import { highest, total } from './arithmetic';
+import { highest, isNear, total } from './arithmetic';
 
 const MOST_REPS_FOR_ESTIMATE = 12;
 /** Weights converted from pounds differ in their last decimals from one source to the next. */
-const SAME_WITHIN = 0.05;
+const SAME_WITHIN = 0.002;
 
 /** Epley's estimate. A single is its own maximum, and past 12 reps the formula says little. */
 export function estimateOneRepMax(weightKg: number, reps: number): number | null {
@@ -98,7 +98,7 @@ export function breakDownGym(
     const gainOver = (kind: RecordKind, then: number | null | undefined) => {
       const now = lifts[kind];
       if (!now || !then) return null;
-      return Math.abs(now - then) < SAME_WITHIN ? 0 : now - then;
+      return isNear(now, then, SAME_WITHIN) ? 0 : now - then;
     };
     const change = (kind: RecordKind) => gainOver(kind, lastTime?.[kind]);
     return {
@@ -119,7 +119,7 @@ export function breakDownGym(
   });
   return {
     type: 'gym',
-    exercises,
+    exercises: exercises.sort((a, b) => Number(a.name === null) - Number(b.name === null)),
     workingSets: sets.filter((set) => !set.warmup).length,
     volumeKg: total(exercises.map((exercise) => exercise.volumeKg ?? 0)) || null,
   };
