@@ -149,9 +149,9 @@ const longRun = steady('Long run', 14, 17);
 const WEEK: readonly (((day: Day) => Session) | null)[] = [
   intervals,
   null,
-  (day) => (day.week % 2 === 0 ? easyRun(day) : ride(day)),
+  easyRun,
   longRun,
-  null,
+  ride,
   gym,
   easyRun,
 ];

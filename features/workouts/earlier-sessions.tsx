@@ -21,13 +21,14 @@ import { useToday } from '@/hooks/use-today';
 import { durationText, spanText } from '@/services/format';
 
 import { hrvText, paceText, repsText, weightText } from './figure-text';
+import { TwoEnds } from './two-ends';
 import { distanceText, dotted, openWorkout } from './workout-display';
 
 const useStyles = themedStyles((theme) => ({
   rows: { marginHorizontal: -SPACE.xs },
   row: { padding: SPACE.xs, gap: 2, borderRadius: RADIUS.tile },
   current: { backgroundColor: theme.inset },
-  line: { rowGap: 0 },
+  sleep: { minWidth: 68 },
   sides: { alignItems: 'flex-start' },
 }));
 
@@ -59,16 +60,16 @@ function OutcomeRow({ outcome, current }: { outcome: Outcome; current?: boolean 
 
   const content = (
     <>
-      <Row spread wrap style={styles.line}>
+      <TwoEnds>
         <Text variant="label" tone={current ? 'main' : 'action'}>
           {title}
         </Text>
         <Text variant="strong">{result}</Text>
-      </Row>
-      <Row spread wrap style={styles.line}>
+      </TwoEnds>
+      <TwoEnds>
         <Row gap="xxs">
           <Icon name="moon" tone="sleep" size={12} />
-          <Text variant="small" tone="supporting">
+          <Text variant="small" tone="supporting" style={styles.sleep}>
             {sleep}
           </Text>
           <Icon name="pulse" tone="teal" size={13} />
@@ -79,7 +80,7 @@ function OutcomeRow({ outcome, current }: { outcome: Outcome; current?: boolean 
         <Text variant="small" tone="supporting">
           {hits}
         </Text>
-      </Row>
+      </TwoEnds>
     </>
   );
   return current ? (

@@ -19,6 +19,7 @@ import { numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
 import { gapSeconds, lengthText, paceClock, paceUnit } from './figure-text';
+import { distanceText } from './workout-display';
 
 const ROWS_AT_FIRST = 24;
 
@@ -27,8 +28,7 @@ const useStyles = themedStyles((theme) => ({
   ruled: { borderTopWidth: 1, borderColor: theme.hairline },
   cell: { flex: 1, alignItems: 'flex-end' },
   first: { flex: 1.15, flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
-  number: { minWidth: 20, flexShrink: 0 },
-  length: { flexShrink: 1 },
+  number: { minWidth: 22, flexShrink: 0 },
   right: { textAlign: 'right' },
 }));
 
@@ -41,6 +41,12 @@ interface Cell {
 }
 
 const absent = (text: string): Cell => ({ text, tone: 'supporting', worded: true });
+
+function sizeText({ kind, distanceM, durationS }: Segment, units: UnitSystem): string {
+  if (distanceM === null) return clockText(durationS);
+  if (kind === 'split') return distanceText(distanceM, units, 2);
+  return `${lengthText({ unit: 'm', value: distanceM })}\n${clockText(durationS)}`;
+}
 
 function targetCell({ offTargetSPerKm: off, target }: Segment, units: UnitSystem): Cell {
   if (off === null)
@@ -118,19 +124,12 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
         {rows.map((effort, index) => (
           <View key={index} accessible role="row" style={[styles.row, styles.ruled]}>
             <View role="rowheader" style={styles.first}>
-              <Text variant="label" tone="supporting" style={styles.number}>
+              <Text variant="strong" style={styles.number}>
                 {index + 1}
               </Text>
-              <View style={styles.length}>
-                {effort.distanceM !== null && (
-                  <Text variant="label">{lengthText({ unit: 'm', value: effort.distanceM })}</Text>
-                )}
-                {(hasReps || effort.distanceM === null) && (
-                  <Text variant="small" tone="supporting">
-                    {clockText(effort.durationS)}
-                  </Text>
-                )}
-              </View>
+              <Text variant="small" tone="supporting">
+                {sizeText(effort, units)}
+              </Text>
             </View>
             {columns.map(({ name, cell }) => {
               const { text, note, tone, worded } = cell(effort);

@@ -95,12 +95,14 @@ export function repsText({ sets }: Shape): string {
       count: sets.reduce((sum, set) => sum + set.count, 0),
     });
   }
-  return sets
-    .map(({ count, length }) =>
-      count === 1 && sets.length > 1
-        ? lengthText(length)
-        : i18n.t('workouts.shape.times', { times: count, length: lengthText(length) }),
-    )
+  const parts = sets.map(({ count, length }) =>
+    count === 1 && sets.length > 1
+      ? lengthText(length)
+      : i18n.t('workouts.shape.times', { times: count, length: lengthText(length) }),
+  );
+  // A line breaks between sets, never inside one.
+  return parts
+    .map((part) => (parts.length > 1 ? part.replaceAll(' ', '\u00a0') : part))
     .join(' + ');
 }
 

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import type { Stat } from '@/components/stat-tiles';
 import { Text } from '@/components/text';
-import { SPACE } from '@/constants/theme';
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-start', columnGap: SPACE.sm },
+  figures: { alignItems: 'flex-start' },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });
 

@@ -35,6 +35,6 @@ export const useLapChartStyles = themedStyles((theme) => ({
     borderWidth: 1.5,
     borderColor: theme.hues.energy.ink,
   },
-  legend: { columnGap: SPACE.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xxs },
   swatch: { width: 12, height: 12, borderRadius: 3 },
 }));

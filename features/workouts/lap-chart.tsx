@@ -83,7 +83,7 @@ function Legend({ bars }: Pick<LapPlot, 'bars'>) {
   );
   if (marks.length < 2) return null;
   return (
-    <Row wrap gap="xxs" style={styles.legend}>
+    <View style={styles.legend}>
       {marks.map((mark) => (
         <Row key={mark} gap="xxs">
           <View
@@ -97,7 +97,7 @@ function Legend({ bars }: Pick<LapPlot, 'bars'>) {
           </Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 

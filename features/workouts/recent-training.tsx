@@ -13,6 +13,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { durationText } from '@/services/format';
 
+import { isOfKind, type Kind } from './use-workout-list';
 import { useWorkouts } from './use-workouts';
 import { distanceText, dotted } from './workout-display';
 
@@ -31,15 +32,16 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** The last seven days, beside the weeks before them. */
-export function RecentTraining() {
+export function RecentTraining({ kind }: { kind: Kind }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const units = useProfile().unitSystem;
   const today = useToday();
   const read = useWorkouts(spanEnding(today, WEEKS * 7));
+  const workouts = read.workouts.filter((workout) => isOfKind(workout, kind));
   const weekOf = (weeksAgo: number) => {
     const week = spanEnding(addDays(today, -7 * weeksAgo), 7);
-    return totalsOf(read.workouts.filter(({ date }) => isWithin(date, week)));
+    return totalsOf(workouts.filter(({ date }) => isWithin(date, week)));
   };
   const { count, distanceM, durationS } = weekOf(0);
   const minutes = Array.from(
@@ -68,7 +70,7 @@ export function RecentTraining() {
               </Text>
             )}
           </Column>
-          {read.workouts.length > 0 && (
+          {workouts.length > 0 && (
             <Column
               accessible
               role="img"

@@ -18,6 +18,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { durationText, numberText } from '@/services/format';
 
 import { bpmText, hrvText } from './figure-text';
+import { TwoEnds } from './two-ends';
 import { baselineText } from './verdict-text';
 
 /** The gauge reaches this many standard deviations each way, so the usual range is its middle third. */
@@ -26,7 +27,6 @@ const DOT = 16;
 
 const useStyles = themedStyles((theme) => ({
   top: { alignItems: 'flex-start' },
-  heading: { rowGap: 0 },
   gauge: { height: DOT, justifyContent: 'center', marginHorizontal: DOT / 2, marginTop: 2 },
   track: {
     height: 8,
@@ -82,12 +82,12 @@ function ReadingRow({ metric, name, reading, format }: ReadingProps) {
     >
       <IconTile name={icon} hue={hue} size={36} />
       <Column fill>
-        <Row spread wrap style={styles.heading}>
+        <TwoEnds>
           <Text variant="label">{name}</Text>
           <Text variant={reading ? 'strong' : 'note'} tone={reading ? 'main' : 'supporting'}>
             {value}
           </Text>
-        </Row>
+        </TwoEnds>
         {note !== null && (
           <Text variant="small" tone="supporting">
             {note}

@@ -18,7 +18,7 @@ const MONTHS_PER_PAGE = 6;
 /** More than fill a screen. */
 const FEWEST_ITEMS = 16;
 
-const isOfKind = ({ sport }: Workout, kind: Kind) =>
+export const isOfKind = ({ sport }: Workout, kind: Kind): boolean =>
   kind === 'all' || kind === (sport === 'run' || sport === 'strength' ? sport : 'other');
 
 function itemsOf(

@@ -9,11 +9,12 @@ import {
   type Reading,
   type Session,
   type SteadyRun,
+  type ThatDay,
 } from '@/core/workouts';
 import { durationText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
-import { gapText, paceText, percentText } from './figure-text';
+import { gapText, hrvText, paceText, percentText } from './figure-text';
 
 /** One finding, in a line and a note. */
 export interface Verdict {
@@ -82,11 +83,23 @@ export function recordsVerdict({ exercises }: GymSession): Verdict | null {
   return { icon: 'trophy', hue: 'energy', title, note: names.join(', ') };
 }
 
-export const sleepVerdict = (sleep: Reading | null): Verdict => ({
-  icon: 'moon',
-  hue: 'sleep',
-  title: sleep
-    ? i18n.t('workouts.verdict.slept', { time: durationText(sleep.value) })
-    : i18n.t('workouts.verdict.noSleep'),
-  note: sleep ? baselineText(sleep, durationText) : undefined,
-});
+/** The night before: always its sleep, and whatever else about that day was out of the ordinary. */
+export function dayVerdicts({ sleep, hrv, ill }: ThatDay): Verdict[] {
+  const verdicts: Verdict[] = [
+    {
+      icon: 'moon',
+      hue: 'sleep',
+      title: sleep
+        ? i18n.t('workouts.verdict.slept', { time: durationText(sleep.value) })
+        : i18n.t('workouts.verdict.noSleep'),
+      note: sleep ? baselineText(sleep, durationText) : undefined,
+    },
+  ];
+  if (hrv?.baseline && hrv.baseline.standing !== 'usual') {
+    const title = i18n.t('workouts.verdict.hrv', { value: hrvText(hrv.value) });
+    verdicts.push({ icon: 'pulse', hue: 'teal', title, note: baselineText(hrv, hrvText) });
+  }
+  if (ill)
+    verdicts.push({ icon: 'thermometer', hue: 'caution', title: i18n.t('workouts.verdict.ill') });
+  return verdicts;
+}

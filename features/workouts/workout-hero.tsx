@@ -14,7 +14,7 @@ import { dayText } from '@/services/format';
 import { shapeWords } from './figure-text';
 import { Figures } from './figures';
 import { keyFigures } from './key-figures';
-import { recordsVerdict, runVerdict, sleepVerdict } from './verdict-text';
+import { dayVerdicts, recordsVerdict, runVerdict } from './verdict-text';
 import { Verdicts } from './verdicts';
 import { creditText, dotted, SPORT_LOOKS } from './workout-display';
 
@@ -39,7 +39,10 @@ export function WorkoutHero({ breakdown, compared }: Props) {
     <HeroCard hue={hue} testID="workout-hero">
       <Column gap="xxs">
         <Text variant="kicker" tone={hue}>
-          {dotted(t(`workouts.sports.${workout.sport}`), dayText(workout.date, today))}
+          {dotted(
+            workout.title && t(`workouts.sports.${workout.sport}`),
+            dayText(workout.date, today),
+          )}
         </Text>
         <Heading variant="hero">
           {shape}
@@ -56,7 +59,7 @@ export function WorkoutHero({ breakdown, compared }: Props) {
       <Verdicts
         verdicts={[
           session.type === 'gym' && compared ? recordsVerdict(session) : runVerdict(session, units),
-          sleepVerdict(day.sleep),
+          ...dayVerdicts(day),
         ]}
       />
       {daysBetween(workout.date, today) < WINDOW_DAYS ? (

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChoiceChips } from '@/components/chip';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { EmptyState } from '@/components/notice';
 import { Heading, Text } from '@/components/text';
 import { WhenLoaded } from '@/components/when-loaded';
@@ -12,13 +11,14 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { useProfile } from '@/hooks/use-profile';
 import { dateText } from '@/services/format';
 
-import { KINDS, useWorkoutList, type Kind, type ListItem } from './use-workout-list';
+import { TwoEnds } from './two-ends';
+import { useWorkoutList, type Kind, type ListItem } from './use-workout-list';
 import { workoutLine } from './workout-display';
 import { WorkoutRow } from './workout-row';
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm, paddingBottom: SIZE.tabBar },
-  month: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, paddingHorizontal: SPACE.xxs, rowGap: 0 },
+  month: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, paddingHorizontal: SPACE.xxs },
   workout: { paddingBottom: SPACE.xs },
 });
 
@@ -32,22 +32,29 @@ function Item({ item }: { item: ListItem }) {
       <WorkoutRow workout={item.workout} band={item.band} />
     </Column>
   ) : (
-    <Row spread wrap style={styles.month}>
+    <TwoEnds style={styles.month}>
       <Heading variant="strong">{dateText(`${item.key}-01`, 'month')}</Heading>
       <Text variant="small" tone="supporting">
         {workoutLine(item.totals, units)}
       </Text>
-    </Row>
+    </TwoEnds>
   );
 }
 
-export function WorkoutList({ months, header }: { months: readonly string[]; header: ReactNode }) {
+interface Props {
+  months: readonly string[];
+  kind: Kind;
+  header: ReactNode;
+}
+
+export function WorkoutList({ months, kind, header }: Props) {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<Kind>('all');
   const { items, read, loadMore } = useWorkoutList(months, kind);
 
   return (
     <FlashList
+      // Rows that arrive at the top would come last for a keyboard, unless the list starts afresh.
+      key={`${kind}/${items[1]?.key}`}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -56,17 +63,7 @@ export function WorkoutList({ months, header }: { months: readonly string[]; hea
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <Column gap="md">
-          {header}
-          <ChoiceChips
-            label={t('workouts.list.filter')}
-            choices={KINDS.map((value) => ({ value, label: t(`workouts.list.filters.${value}`) }))}
-            value={kind}
-            onChange={setKind}
-          />
-        </Column>
-      }
+      ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListFooterComponentStyle={styles.month}
       ListFooterComponent={
         <WhenLoaded read={read}>

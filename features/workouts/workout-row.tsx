@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/use-today';
 import { dayText, durationText } from '@/services/format';
 
 import { paceText, repsText, weightText } from './figure-text';
+import { TwoEnds } from './two-ends';
 import {
   creditText,
   dotted,
@@ -33,7 +34,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.hairline,
     backgroundColor: theme.panel,
   },
-  line: { rowGap: 0 },
   badge: { marginTop: 6 },
 }));
 
@@ -71,12 +71,12 @@ export function WorkoutRow({ workout, band, onPress }: Props) {
     >
       <IconTile name={icon} hue={hue} />
       <Column fill>
-        <Row spread wrap style={styles.line}>
+        <TwoEnds>
           <Text variant="strong">{workoutName(workout)}</Text>
           <Text variant="small" tone="supporting">
             {dayText(workout.date, today)}
           </Text>
-        </Row>
+        </TwoEnds>
         <Text variant="note">{line}</Text>
         <Text variant="small" tone="quiet">
           {creditText(workout)}

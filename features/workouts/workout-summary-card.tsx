@@ -19,7 +19,7 @@ import { keyFigures } from './key-figures';
 import { LapChart } from './lap-chart';
 import { useBreakdown } from './use-breakdown';
 import { useWorkout } from './use-workouts';
-import { runVerdict, sleepVerdict } from './verdict-text';
+import { dayVerdicts, runVerdict } from './verdict-text';
 import { Verdicts } from './verdicts';
 import { creditText, dotted, openWorkout, SPORT_LOOKS, workoutName } from './workout-display';
 
@@ -62,7 +62,7 @@ function Summary({ workout }: { workout: WorkoutDraft }) {
         {'segments' in session && !missing.includes('laps') && (
           <LapChart segments={session.segments} small />
         )}
-        <Verdicts small verdicts={[runVerdict(session, units), sleepVerdict(day.sleep)]} />
+        <Verdicts small verdicts={[runVerdict(session, units), ...dayVerdicts(day)]} />
         <Divider />
         <Figures figures={keyFigures(read.breakdown, units)} />
         <Text variant="small" tone="quiet">

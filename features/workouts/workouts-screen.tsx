@@ -7,13 +7,14 @@ import { Button, IconButton } from '@/components/button';
 import { HeroCard } from '@/components/card';
 import { ChoiceChips } from '@/components/chip';
 import { IconTile } from '@/components/icon';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { OptionCard } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Heading, Text } from '@/components/text';
 import { Spinner } from '@/components/when-loaded';
+import { SPACE } from '@/constants/theme';
 import { MAX_FIT_MB } from '@/core/fit';
 import { MAX_LAPS } from '@/core/schemas';
 import { useRecordMonths } from '@/hooks/use-records';
@@ -21,9 +22,13 @@ import { numberText } from '@/services/format';
 
 import { RecentTraining } from './recent-training';
 import { useFitImport, type FitImport } from './use-fit-import';
+import { KINDS, type Kind } from './use-workout-list';
 import { WorkoutList } from './workout-list';
 
-const styles = StyleSheet.create({ equal: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  equal: { flexGrow: 1 },
+  filter: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.xxs },
+});
 
 const openConnections = () => router.push('/connections');
 const yearOf = (month: string) => month.slice(0, 4);
@@ -80,6 +85,7 @@ export function WorkoutsScreen() {
   const { t } = useTranslation();
   const fitImport = useFitImport();
   const months = useRecordMonths('workout');
+  const [kind, setKind] = useState<Kind>('all');
   const [choosingYear, setChoosingYear] = useState(false);
   const [pastYear, setPastYear] = useState<string | null>(null);
   if (months.length === 0) return <FirstWorkout {...fitImport} />;
@@ -92,7 +98,7 @@ export function WorkoutsScreen() {
     />
   ) : (
     <>
-      <RecentTraining />
+      <RecentTraining kind={kind} />
       <Row wrap>
         <Button
           compact
@@ -129,7 +135,16 @@ export function WorkoutsScreen() {
         )
       }
     >
+      <Column style={styles.filter}>
+        <ChoiceChips
+          label={t('workouts.list.filter')}
+          choices={KINDS.map((value) => ({ value, label: t(`workouts.list.filters.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      </Column>
       <WorkoutList
+        kind={kind}
         key={pastYear}
         months={months.filter((month) => !pastYear || yearOf(month) <= pastYear)}
         header={header}

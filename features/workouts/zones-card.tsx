@@ -15,7 +15,7 @@ const ZONE_HUES: readonly HueName[] = ['slate', 'water', 'done', 'energy', 'mood
 const useStyles = themedStyles((theme) => ({
   track: { height: 8, borderRadius: RADIUS.round, backgroundColor: theme.inset },
   fill: { height: 8, minWidth: 8, borderRadius: RADIUS.round },
-  name: { rowGap: 0 },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   figure: { flexShrink: 0 },
   share: { minWidth: 34, textAlign: 'right' },
 }));
@@ -39,12 +39,12 @@ function ZoneRow({ zone, seconds, share, fromBpm: from, toBpm: to }: ZoneTime) {
       gap="xxs"
     >
       <Row>
-        <Row fill wrap style={styles.name}>
+        <View style={styles.name}>
           <Text variant="label">{name}</Text>
           <Text variant="small" tone="supporting">
             {limits}
           </Text>
-        </Row>
+        </View>
         <Text variant="label" style={styles.figure}>
           {time}
         </Text>
