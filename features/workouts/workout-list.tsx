@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/layout';
+import { LongList } from '@/components/long-list';
 import { EmptyState } from '@/components/notice';
 import { Heading, Text } from '@/components/text';
 import { WhenLoaded } from '@/components/when-loaded';
@@ -52,7 +52,7 @@ export function WorkoutList({ months, kind, header }: Props) {
   const { items, read, loadMore } = useWorkoutList(months, kind);
 
   return (
-    <FlashList
+    <LongList
       // Rows that arrive at the top would come last for a keyboard, unless the list starts afresh.
       key={`${kind}/${items[1]?.key}`}
       data={items}
