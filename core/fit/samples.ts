@@ -11,24 +11,28 @@ export interface Sample {
   bpm: number | null;
 }
 
+const byTime = (a: { at: number }, b: { at: number }) => a.at - b.at;
+
 export function samplesOf({ record = [], event = [] }: Messages): Sample[] {
   const switches = event
     .filter((one) => one.event === 'timer')
     .map((one) => ({ at: instantIn(one.timestamp) ?? 0, runs: one.event_type === 'start' }));
-  const readings = record.flatMap((one) => {
-    const at = instantIn(one.timestamp);
-    return at
-      ? [{ at, distanceM: sizeIn(one.distance), bpm: heartRateOrNull(one.heart_rate) }]
-      : [];
-  });
+  const samples = record
+    .map((one): Sample => ({
+      at: instantIn(one.timestamp) ?? 0,
+      timerS: 0,
+      distanceM: sizeIn(one.distance),
+      bpm: heartRateOrNull(one.heart_rate),
+    }))
+    .filter(({ at }) => at > 0)
+    .sort(byTime);
 
-  const samples: Sample[] = [];
   let [timerS, runs, lastAt] = [0, true, 0];
-  for (const moment of [...switches, ...readings].sort((a, b) => a.at - b.at)) {
+  for (const moment of [...switches, ...samples].sort(byTime)) {
     if (runs && lastAt) timerS += (moment.at - lastAt) / 1000;
     lastAt = moment.at;
     if ('runs' in moment) runs = moment.runs;
-    else samples.push({ ...moment, timerS });
+    else moment.timerS = timerS;
   }
   return samples;
 }

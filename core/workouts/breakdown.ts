@@ -1,4 +1,5 @@
 import { isWithin, type DateSpan, type LocalDate } from '@/core/dates';
+import { sickDays } from '@/core/events';
 import type { EntryDraft } from '@/core/metrics';
 import type { UnitSystem } from '@/core/schemas';
 import type { TargetDraft, WorkoutDraft } from '@/core/training';
@@ -88,6 +89,7 @@ export function breakDown(workout: WorkoutDraft, journal: WorkoutJournal): Break
     ...resultOf(one, its),
     sleepMin: sleep.get(one.date) ?? null,
     hrvMs: hrv.get(one.date) ?? null,
+    ill: sickDays(events, { from: one.date, to: one.date }).size > 0,
   });
   const outcome = outcomeOf(workout, session);
   const earlier = similar.map((one) =>

@@ -1,5 +1,6 @@
 import type { Lap } from '@/core/schemas';
 
+import { isNear, middle } from './arithmetic';
 import { findReps, type LapSize } from './find-reps';
 
 /** A split is a lap of a run without intervals. */
@@ -38,6 +39,14 @@ export function classifyLaps(laps: readonly LapSize[]): LapKind[] {
   return kindsAround(laps, isWork);
 }
 
+/** Steps of 8 to 11 seconds that a plan repeats exactly were run, not skipped. */
+function plannedSprints(laps: readonly Lap[]): Lap[] {
+  const short = laps.filter((lap) => lap.kind === 'work' && isBlip(lap) && lap.durationS >= 7.5);
+  const usualS = middle(short.map((lap) => lap.durationS));
+  const sprints = short.filter((lap) => isNear(lap.durationS, usualS, 0.1));
+  return sprints.length >= 3 ? sprints : [];
+}
+
 /**
  * A plan's labels where it has some that mean anything, and inferred ones otherwise. Plans are
  * often written with every step, the jogs too, left as "active".
@@ -52,7 +61,11 @@ export function lapKinds(laps: readonly Lap[]): { kinds: LapKind[]; planned: boo
     labels.has('work') && (labels.has('recovery') || (isFramed && !inferred.includes('recovery')));
   if (!planned) return { kinds: inferred, planned };
 
-  const isWork = laps.map((lap, index) => !isBlip(lap) && (lap.kind ?? inferred[index]) === 'work');
+  const sprints = plannedSprints(laps);
+  const isWork = laps.map(
+    (lap, index) =>
+      (!isBlip(lap) || sprints.includes(lap)) && (lap.kind ?? inferred[index]) === 'work',
+  );
   const kinds = kindsAround(laps, isWork).map((kind, index) => {
     const label = laps[index]?.kind;
     return kind === 'split' || !label || label === 'work' ? kind : label;

@@ -56,8 +56,8 @@ function segmentsOf(
   const groups: { kind: LapKind; planned: PaceBand | null; laps: Lap[] }[] = [];
   for (const [index, lap] of laps.entries()) {
     const kind = kinds[index] ?? 'split';
-    // A planned rest parts two reps however short it was.
-    if (isBlip(lap) && !(lap.kind === 'recovery' && kind === 'recovery')) continue;
+    const isPlannedStep = lap.kind === kind && (kind === 'work' || kind === 'recovery');
+    if (isBlip(lap) && !isPlannedStep) continue;
     const open = groups.at(-1);
     const isNewStep = kind === 'work' && !isSameBand(open?.planned ?? null, lap.target);
     if (open?.kind === kind && kind !== 'split' && !isNewStep) open.laps.push(lap);

@@ -24,6 +24,7 @@ export interface Outcome {
   volumeKg: number | null;
   sleepMin: number | null;
   hrvMs: number | null;
+  ill: boolean;
 }
 
 /** Means over the sessions on one side. `result` is in the unit that `Together.result` names. */
@@ -86,7 +87,7 @@ export function similarWorkouts(
 export function resultOf(
   workout: WorkoutDraft,
   session: Session,
-): Omit<Outcome, 'sleepMin' | 'hrvMs'> {
+): Omit<Outcome, 'sleepMin' | 'hrvMs' | 'ill'> {
   const intervals = session.type === 'intervals' ? session : null;
   const target = 'target' in session ? session.target : null;
   return {
@@ -103,13 +104,14 @@ export function resultOf(
   };
 }
 
-/** Parts the sessions as evenly as their values allow; equal values stay on one side. */
+/** Parts the sessions of well days as evenly as it can while equal values stay on one side. */
 export function whatWentTogether(
   outcomes: readonly Outcome[],
   result: Together['result'],
 ): Together[] {
   return (['sleepMin', 'hrvMs'] as const).flatMap((factor) => {
     const pairs = outcomes
+      .filter(({ ill }) => !ill)
       .flatMap(({ [factor]: x, [result]: y }) => (x === null || y === null ? [] : [{ x, y }]))
       .sort((a, b) => a.x - b.x);
     const [cut] = pairs

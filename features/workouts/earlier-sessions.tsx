@@ -47,6 +47,7 @@ function OutcomeRow({ outcome, current }: { outcome: Outcome; current?: boolean 
   const title = dotted(
     when,
     shape ? repsText(shape) : distanceM ? distanceText(distanceM, units) : null,
+    outcome.ill && t('workouts.earlier.ill'),
   );
   const value = paceSPerKm ?? volumeKg;
   const result =

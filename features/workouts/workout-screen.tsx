@@ -66,12 +66,13 @@ function Detail({ workout }: { workout: Workout }) {
 
   async function deleteWorkout() {
     const { id, profileId, date } = workout;
-    const deleted = await save(async (stored) => {
+    // Leaving first spares the person a glimpse of a page whose workout is gone.
+    goBack();
+    await save(async (stored) => {
       const targets = await stored('workoutTarget', profileId, { from: date, to: date });
       const own = targets.filter((target) => target.workoutId === id);
       return [remove('workout', workout), ...own.map((target) => remove('workoutTarget', target))];
     }, t('workouts.deleted'));
-    if (deleted) goBack();
   }
 
   return (

@@ -229,6 +229,7 @@ export const workouts = {
     title: 'Sessions like this',
     none: 'No session of this shape in the {{days}} days before. Once there is one, it stands here with its sleep and HRV.',
     thisOne: 'This one',
+    ill: 'while ill',
     noSleep: 'Not logged',
     noHrv: 'No HRV',
     night: 'sleep: {{sleep}}, HRV: {{hrv}}',
@@ -238,7 +239,7 @@ export const workouts = {
     around: 'around {{value}}',
     caveat: 'These are only {{count}} sessions. They show what went together, not what caused it.',
     tooFew:
-      'Only {{count}} sessions so far. It takes {{needed}} with differing sleep or HRV to say what went together.',
+      'Too little to say from these {{count}} sessions. It takes {{needed}} on well days, with sleep or HRV that differs.',
   },
   missing: {
     laps: 'This run came without laps, so it has no splits or reps.',

@@ -99,7 +99,7 @@ describe('earlier sessions', () => {
     expect(of(same, journal).earlier.map(({ date }) => date)).toEqual([oneMore.date]);
   });
 
-  test('say what went together only from four sessions on', () => {
+  test('say what went together only from four sessions on well days', () => {
     const sessions = [
       [0, 251, 480],
       [7, 262, 360],
@@ -116,6 +116,8 @@ describe('earlier sessions', () => {
         lower: { sessions: 2, factor: 370, result: 260 },
       },
     ]);
+    const events = [{ type: 'illness', startDate: ago(7), endDate: ago(7) }];
+    expect(of(workouts[0], { workouts, entries, events }).together).toEqual([]);
     expect(of(workouts[0], { workouts: workouts.slice(0, 3), entries }).together).toEqual([]);
     expect(
       of(workouts[0], { workouts, entries: logged('sleep', Array(30).fill(450)) }).together,

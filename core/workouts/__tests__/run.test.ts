@@ -111,6 +111,11 @@ describe('an interval run', () => {
     expect(intervals(laps, band(300)).target).toMatchObject({ from: 'person', hit: 0, of: 2 });
   });
 
+  test('counts ten-second sprints that a plan repeats', () => {
+    const sprint = [lapOf(10, 55, { kind: 'work' }), secondsAt(110, 700, { kind: 'recovery' })];
+    expect(intervals([sprint, sprint, sprint, lapOf(2, 6, { kind: 'work' })]).reps).toHaveLength(3);
+  });
+
   test('sees through a plan whose jogs are called work', () => {
     const reps = [1, 2, 3].map(() => [
       metresAt(800, 240, { kind: 'work', target: band(235, 245) }),
