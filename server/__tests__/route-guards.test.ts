@@ -13,6 +13,7 @@ import { grantPremium } from '@/server/premium';
 const PUBLIC = [
   'GET /.well-known/apple-app-site-association',
   'GET /.well-known/assetlinks.json',
+  'GET /connections/callback',
   'GET /health',
   'POST /auth/email-link',
   'POST /auth/passkey/sign-in',
