@@ -134,7 +134,8 @@ export function* readExported(
     const key = DEFINING[isEntry ? 'entry' : 'measurement'].map(cell).join('\n');
     if (!targets.has(key) && targets.size < MAX_COLUMNS) {
       const target = (isEntry ? exportedMetric : exportedType)(cell, destination);
-      targets.set(key, target);
+      // Rows may spell one new metric in two ways, and it is new for both.
+      targets.set(key, [...targets.values()].find((known) => known?.id === target?.id) ?? target);
       destination = including(destination, target);
     }
     return targets.get(key) ?? null;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
-import { IconTile } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { FactRow } from '@/components/fact-row';
+import { Column } from '@/components/layout';
 import { OptionCard } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -58,15 +58,13 @@ export function ExportScreen() {
 
       <Card title={t('dataExport.contents.title')}>
         {CONTENTS.map(({ key, icon, hue }) => (
-          <Row key={key} gap="sm">
-            <IconTile name={icon} hue={hue} />
-            <Column fill>
-              <Text variant="strong">{t(`dataExport.contents.${key}.title`)}</Text>
-              <Text variant="note" tone="supporting">
-                {t(`dataExport.contents.${key}.text`)}
-              </Text>
-            </Column>
-          </Row>
+          <FactRow
+            key={key}
+            icon={icon}
+            hue={hue}
+            title={t(`dataExport.contents.${key}.title`)}
+            note={t(`dataExport.contents.${key}.text`)}
+          />
         ))}
       </Card>
 

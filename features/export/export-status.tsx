@@ -3,7 +3,7 @@ import { ActivityIndicator, Platform } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { IconTile } from '@/components/icon';
+import { FactRow } from '@/components/fact-row';
 import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
@@ -43,16 +43,13 @@ export function ExportStatus({ state, start, cancel, share }: ReturnType<typeof 
     const { file, refused, shareFailed } = state;
     const isDownload = Platform.OS === 'web';
     return (
-      <Card>
-        <Row gap="sm" role="status">
-          <IconTile name="checkmark" hue="done" />
-          <Column fill>
-            <Text variant="strong">{t('dataExport.ready')}</Text>
-            <Text variant="note" tone="supporting">
-              {t('dataExport.file', { name: file.name, size: sizeText(file.bytes.length) })}
-            </Text>
-          </Column>
-        </Row>
+      <Card role="status">
+        <FactRow
+          icon="checkmark"
+          hue="done"
+          title={t('dataExport.ready')}
+          note={t('dataExport.file', { name: file.name, size: sizeText(file.bytes.length) })}
+        />
         {refused > 0 && (
           <Notice
             kind="caution"

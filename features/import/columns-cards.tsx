@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { FactRow } from '@/components/fact-row';
 import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { LEAVE_OUT, type ColumnPreview } from '@/core/import';
 
 import { ColumnSheet } from './column-sheet';
-import { FactRow } from './fact-row';
 import type { Review } from './import-actions';
 import { counted, namesText } from './import-text';
 import type { Choose } from './use-review';
@@ -21,13 +20,11 @@ function ColumnRow({ column, onOpen }: { column: ColumnPreview; onOpen: (key: st
   const { t } = useTranslation();
   const { lookOf, readingText } = useTargetDisplay();
   const { target, example, settings, name, count, choice } = column;
-  const { name: title, ...look } = target
-    ? lookOf(target)
-    : ({ name, hue: 'caution', icon: 'help' } as const);
+  const look = target ? lookOf(target) : ({ name, hue: 'caution', icon: 'help' } as const);
   const isOpen = settings.some(({ value }) => value === null);
   const isNew = target !== null && target.kind !== 'body' && target.isNew;
-  const badge = isNew ? <Badge label={t('dataImport.columns.new')} /> : undefined;
-  const row = { title, icon: look.icon, hue: look.hue, trailing: badge };
+  const title = isNew ? t('dataImport.columns.new', { name: look.name }) : look.name;
+  const row = { title, icon: look.icon, hue: look.hue };
 
   if (choice === null) return <FactRow {...row} note={t('dataImport.readings', counted(count))} />;
 

@@ -51,13 +51,13 @@ export function HistoryCard({ onUndone }: { onUndone: () => void }) {
             <Column fill>
               <Text variant="strong">{record.fileName}</Text>
               <Text variant="note" tone="supporting">
-                {t('dataImport.history.contents', {
-                  ...counted(record.readings),
-                  span: spanText({ from: record.firstDate, to: record.lastDate }, today),
-                })}
+                {spanText({ from: record.firstDate, to: record.lastDate }, today)}
               </Text>
               <Text variant="small" tone="quiet">
-                {t('dataImport.history.when', { date: dateText(record.createdAt, 'withYear') })}
+                {t('dataImport.history.added', {
+                  ...counted(record.readings),
+                  date: dateText(record.createdAt, 'withYear'),
+                })}
               </Text>
             </Column>
             <Button

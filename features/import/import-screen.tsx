@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Card, HeroCard } from '@/components/card';
+import { FactRow } from '@/components/fact-row';
 import { IconTile } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -12,7 +13,6 @@ import { MAX_COLUMNS, MAX_FILE_MB, MAX_PEOPLE, MAX_VALUES } from '@/core/import'
 import { useProfile } from '@/hooks/use-profile';
 import { numberText } from '@/services/format';
 
-import { FactRow } from './fact-row';
 import { HistoryCard } from './history-card';
 import { counted } from './import-text';
 import { ProgressCard } from './progress-card';

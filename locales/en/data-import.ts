@@ -61,7 +61,7 @@ export const dataImport = {
     example: '{{text}} is read as {{value}}',
     outOf: '{{value}} of {{max}}',
     waiting: 'Waiting for your answer',
-    new: 'New',
+    new: '{{name}} (new)',
   },
   leftOut: {
     title: 'Left out',
@@ -130,7 +130,7 @@ export const dataImport = {
     },
     direction: {
       label: 'A higher number means',
-      question: 'Does a higher number in {{columns}} mean more of it?',
+      question: 'What does a higher number in {{columns}} mean?',
       why: 'It rises with mood in this file, so higher may mean better.',
     },
     repeats: {
@@ -152,8 +152,8 @@ export const dataImport = {
     hrv_sdnn: 'SDNN',
     count: 'One drink',
     yes: 'Yes, I drank',
-    same: 'More',
-    reversed: 'Less',
+    same: 'More of it',
+    reversed: 'Less of it',
     add: 'Add them up',
     last: 'Keep the last',
     st: 'stone',
@@ -201,9 +201,8 @@ export const dataImport = {
   },
   history: {
     title: 'Your imports',
-    contents_one: '1 reading, {{span}}',
-    contents_other: '{{number}} readings, {{span}}',
-    when: 'Imported on {{date}}',
+    added_one: '1 reading, added {{date}}',
+    added_other: '{{number}} readings, added {{date}}',
     undo: 'Undo import',
     undoNamed: 'Undo the import of {{name}}',
     confirm: 'Undo this import?',

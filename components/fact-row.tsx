@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { IconTile } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
-import { Text } from '@/components/text';
 import type { HueName, IconName } from '@/constants/theme';
+
+import { IconTile } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
 
 interface Props {
   title: string;
