@@ -1,4 +1,4 @@
-import { expect, goOffline, openAs, returnToApp, test as base } from './fixtures';
+import { expect, openAs, returnToApp, test as base } from './fixtures';
 import { choose, expectValue, metricCard, press } from './today-steps';
 
 const test = base.extend({
@@ -17,6 +17,8 @@ const test = base.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
+
+const isSync = ({ pathname }) => pathname === '/sync';
 
 const storedDays = async (user) =>
   (await user.stored('entry')).map(({ date, value }) => `${date}: ${value}`).sort();
@@ -52,14 +54,16 @@ test('a device left open overnight logs on the new day, beside another', async (
   deviceIn,
 }) => {
   const leftOpen = await deviceIn('Europe/Berlin', '2026-05-31T23:00+02:00');
-  await goOffline(leftOpen);
+  await leftOpen.route(isSync, (route) => route.abort('internetdisconnected'));
   await leftOpen.clock.fastForward('08:00:00');
   await expect(leftOpen.getByText('Today, 1 Jun')).toBeVisible();
 
   const other = await deviceIn('Europe/Berlin', '2026-06-01T07:00+02:00');
   await choose(metricCard(other, 'Mood'), '4 of 5');
   await press(leftOpen, 'Add 250 ml');
-  await leftOpen.context().setOffline(false);
+  await expect(leftOpen.getByText("You're offline")).toBeVisible();
+  await leftOpen.unroute(isSync);
+  await returnToApp(leftOpen);
   await expect.poll(() => storedDays(user)).toEqual(['2026-06-01: 250', '2026-06-01: 4']);
   for (const page of [leftOpen, other]) {
     await returnToApp(page);

@@ -8,7 +8,10 @@ import { choose, editValue, expectValue, metricCard, press } from './today-steps
 
 const TODAY = '2026-06-10';
 
-test.beforeEach(({ page }) => page.clock.setSystemTime(`${TODAY}T12:00`));
+async function openToday(page, user, path = '/') {
+  await page.clock.setSystemTime(`${TODAY}T12:00`);
+  await openAs(page, user, path);
+}
 
 test('acceptance 1: a new account sees the built-in metrics with no values', async ({
   page,
@@ -33,7 +36,7 @@ test('acceptance 2: a custom scale is logged and appears on Today and in Insight
   user,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  await openAs(page, user);
+  await openToday(page, user);
   await press(page, 'Choose metrics');
   await page.getByRole('switch', { name: 'Alcohol' }).click();
   await press(page, 'Add metric');
@@ -68,7 +71,7 @@ test('acceptance 8: mood logged offline reaches the server once', async ({
   context,
   user,
 }) => {
-  await openAs(page, user);
+  await openAs(page, user, `/?date=${TODAY}`);
   await expectValue(page, 'Mood', 'Not logged');
   await goOffline(page);
   await choose(metricCard(page, 'Mood'), '2 of 5');
@@ -89,7 +92,7 @@ test('a whole day takes at most twelve taps, and each value can be corrected', a
   user,
 }) => {
   await user.seed(loggedDays(user.profileId, 'steps', TODAY, [8200], 'health_platform'));
-  await openAs(page, user);
+  await openToday(page, user);
   expect(WHOLE_DAY_TAPS.length).toBeLessThanOrEqual(12);
   for (const [metric, role, name] of WHOLE_DAY_TAPS) {
     await metricCard(page, metric).getByRole(role, { name }).click();
@@ -115,7 +118,7 @@ test('a whole day takes at most twelve taps, and each value can be corrected', a
 
 test('a typed value wins over a synced one until it is cleared', async ({ page, backend }) => {
   const user = await backend.createUser({ unitSystem: 'imperial' });
-  await openAs(page, user);
+  await openToday(page, user);
   await choose(page, '7 h 30 min');
   await user.seed([
     ...loggedDays(user.profileId, 'sleep', TODAY, [408], 'health_platform'),
@@ -141,7 +144,7 @@ test('a typed value wins over a synced one until it is cleared', async ({ page, 
 });
 
 test('an event is added to a past day, edited and deleted', async ({ page, user }) => {
-  await openAs(page, user, '/?date=2026-02-30');
+  await openToday(page, user, '/?date=2026-02-30');
   await press(page, 'Choose a day: Today, 10 Jun');
   await expect(page.getByRole('button', { name: '11 June 2026' })).toBeDisabled();
   await expectAccessible(page);

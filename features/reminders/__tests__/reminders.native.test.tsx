@@ -14,7 +14,9 @@ import { newId } from '@/services/ids';
 const mockPending = new Map();
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+  AndroidImportance: {},
+  setNotificationHandler() {},
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -100,7 +102,9 @@ test('reminders start once allowed, and end with their switch or with signing ou
   fireEvent.press(screen.getByLabelText('Habit reminders'));
   await expectNextAt(evening(0));
 
-  fireEvent.press(screen.getByText('Sign out'));
+  fireEvent.press(screen.getByLabelText('Sign out'));
+  await screen.findByText('Sign out of this device?');
+  fireEvent.press(screen.getAllByLabelText('Sign out').at(-1));
   await waitFor(() => expect(mockPending.size).toBe(0));
 });
 
