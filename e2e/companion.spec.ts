@@ -63,7 +63,9 @@ test('acceptance 7: a 2 MB PDF is answered, and only its marker remains', async 
   const [{ file }] = backend.ai.received[0].messages.at(-1).content;
   expect(file.file_data.endsWith(pdf.buffer.toString('base64'))).toBe(true);
 
-  await page.reload();
+  await page.goto('/');
+  await goOffline(page);
+  await page.getByRole('tab', { name: 'Companion' }).click();
   await expect(questions(page)).toContainText(/Does this plan fit.*Attachment, not stored/);
   await expect(questions(page).locator('a, button, img')).toHaveCount(0);
   await expect(field(page)).toHaveValue('');
@@ -138,6 +140,11 @@ test('a linked workout is disclosed and answered with its card, and an invented 
     .first()
     .click();
   await expect(page).toHaveURL(new RegExp(`/workouts/${run.id}`));
+  await button(page, 'Back').click();
+
+  await button(page, 'Delete the conversation').click();
+  await button(page, 'Delete conversation').click();
+  await expect(answers(page)).toHaveCount(0);
 });
 
 test('an answer under way lands in the profile that asked, and the other sees none of it', async ({
@@ -175,7 +182,7 @@ test('an answer under way lands in the profile that asked, and the other sees no
   await expect(field(page)).toHaveValue('');
 });
 
-test("Insight's AI card is for Premium, and calls the AI only on a tap", async ({
+test("Insight's AI card is for Premium, calls the AI only on a tap, and Settings withdraws consent", async ({
   page,
   backend,
   user,
@@ -196,4 +203,9 @@ test("Insight's AI card is for Premium, and calls the AI only on a tap", async (
   await expect(page.getByText(STAND_IN_REPLY)).toBeVisible();
   expect(JSON.stringify(backend.ai.received)).toContain('Sleep: mean 7 h 30 min');
   expect(JSON.stringify(backend.ai.received)).not.toContain('7654');
+
+  await page.goto('/settings');
+  await page.getByRole('switch', { name: 'AI consent', checked: true }).click();
+  await expect(page.getByText('Nothing goes to the AI provider')).toBeVisible();
+  expect((await user.api.get('/sync')).data.account.aiConsent).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { recentTurns, type Turn } from '@/core/chat';
 import { sickDays } from '@/core/events';
 
 import { INSIGHT_TASK, INSTRUCTIONS } from './instructions';
@@ -10,7 +11,6 @@ import {
   summaryFacts,
   type Scope,
 } from './journal-facts';
-import { recentTurns, type Turn } from './messages';
 import { topicsOf, type Topic } from './topics';
 import { counted, day, days, listed } from './wording';
 import { workoutFacts } from './workout-facts';

@@ -69,7 +69,7 @@ const TIME = [
 
 const patternFor = (units: readonly Unit[]) =>
   new RegExp(
-    String.raw`(?<![\d.,:/])(?<!\d{4}-(?:\d\d-)?)(?:` +
+    String.raw`(?<!\d[.,:/]?)(?<!\d{4}-(?:\d\d-)?)(?:` +
       `(?<rating>${NUMBER})(?:/| out of )(?<top>\\d{1,3})(?![\\d/])|` +
       `(?:(?<low>${NUMBER})(?: ?[–-] ?| to ))?(?:` +
       `(?:(?<clock>${CLOCK})(?:${GAP}(?:${HOUR}|${MINUTE})${END})?|(?<time>${TIME}))` +

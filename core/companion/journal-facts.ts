@@ -1,3 +1,4 @@
+import { WINDOW_DAYS } from '@/core/chat';
 import { groupBy } from '@/core/collections';
 import { addDays, datesIn, spanEnding, type DailySeries, type LocalDate } from '@/core/dates';
 import { startingOn, streakOf, habitStart } from '@/core/habits';
@@ -6,7 +7,6 @@ import { MIN_PAIRED_DAYS, readPairs, strongestPatterns, type Pattern } from '@/c
 import { lastFinishedDay, meanOf, seriesWithin, WEEK_DAYS, weekOverWeek } from '@/core/trends';
 
 import type { JournalWindow } from './journal';
-import { WINDOW_DAYS } from './limits';
 import type { Topic } from './topics';
 import { counted, day, days, difference, listed, percent, quoted } from './wording';
 

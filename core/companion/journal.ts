@@ -1,9 +1,8 @@
+import { windowEnding } from '@/core/chat';
 import { isWithin, type DateSpan, type LocalDate } from '@/core/dates';
 import { eventSpanWithin } from '@/core/events';
 import type { Draft } from '@/core/records';
 import type { JournalEvent, UnitSystem } from '@/core/schemas';
-
-import { windowEnding } from './limits';
 
 export interface CompanionJournal {
   profileId: string;

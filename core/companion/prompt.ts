@@ -1,6 +1,7 @@
+import type { Turn } from '@/core/chat';
+
 import type { Briefing } from './briefing';
 import { checkReply, type CheckedReply } from './check-reply';
-import type { Turn } from './messages';
 
 export interface Prompt {
   system: string;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { MAX_QUESTION_LENGTH } from '@/core/companion';
+import { MAX_QUESTION_LENGTH } from '@/core/chat';
 import type { Workout } from '@/core/schemas';
 
 import { AttachSheet } from './attach-sheet';

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/button';
 import { HeroCard } from '@/components/card';
-import { deferredScreen } from '@/components/deferred';
 import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Heading, Text } from '@/components/text';
@@ -15,9 +14,8 @@ import { dayText } from '@/services/format';
 
 import { ChatBubble, ThinkingBubble } from './chat-bubble';
 import { useChatStyles } from './chat.styles';
+import { MessageList } from './deferred-message-list';
 import type { Conversation } from './use-conversation';
-
-const MessageList = deferredScreen(async () => (await import('./message-list')).MessageList);
 
 function Welcome({ children }: { children: ReactNode }) {
   const styles = useChatStyles();

@@ -1,4 +1,5 @@
-import { ANSWER_WITHIN_S, type CheckedReply, type Disclosure } from '@/core/companion';
+import { ANSWER_WITHIN_S } from '@/core/chat';
+import type { CheckedReply, Disclosure } from '@/core/companion';
 import type { LocalDate } from '@/core/dates';
 import type { Upload } from '@/services/photos';
 import type { Session } from '@/services/session';

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { WhenLoaded } from '@/components/when-loaded';
-import { windowEnding } from '@/core/companion';
+import { windowEnding } from '@/core/chat';
 import { useWorkouts, WorkoutRow } from '@/features/workouts';
 import { useToday } from '@/hooks/use-today';
 

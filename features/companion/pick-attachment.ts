@@ -1,4 +1,4 @@
-import { MAX_ATTACHMENT_BYTES } from '@/core/companion';
+import { MAX_ATTACHMENT_BYTES } from '@/core/chat';
 import { files, type PickedFile } from '@/services/files';
 import { pickPhoto, type Upload } from '@/services/photos';
 

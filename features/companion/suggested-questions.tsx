@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Column } from '@/components/layout';
-import { windowEnding } from '@/core/companion';
+import { windowEnding } from '@/core/chat';
 import type { Workout } from '@/core/schemas';
-import { sessionOf } from '@/core/workouts';
 import { useWorkouts } from '@/features/workouts';
 import { useToday } from '@/hooks/use-today';
 
@@ -12,11 +11,14 @@ import { useChatStyles } from './chat.styles';
 import { useComposer, useDraft } from './use-composer';
 import type { Message } from './use-conversation';
 
-const LEADS = { intervals: 'reps', steady: 'pacing', gym: 'lifts', summary: 'effort' } as const;
+function leadFor({ sport, intervals, sets }: Workout) {
+  if (sport !== 'run') return sets?.length ? 'lifts' : 'effort';
+  return intervals.some(({ kind }) => kind === 'recovery') ? 'reps' : 'pacing';
+}
 
 function topicsFor(workout: Workout | undefined) {
   if (!workout) return ['week', 'energy', 'habits'] as const;
-  return [LEADS[sessionOf(workout).type], 'night', 'earlier'] as const;
+  return [leadFor(workout), 'night', 'earlier'] as const;
 }
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { messageId } from '@/core/companion';
+import { messageId } from '@/core/chat';
 import { localDateOf } from '@/core/dates';
 import type { Draft } from '@/core/records';
 import { useProfile } from '@/hooks/use-profile';

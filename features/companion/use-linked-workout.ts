@@ -2,7 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { windowEnding } from '@/core/companion';
+import { windowEnding } from '@/core/chat';
 import { useRecords } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 

@@ -1,15 +1,14 @@
 import { sql } from 'drizzle-orm';
 
 import { hasPremium, type Account } from '@/core/account';
+import { messageId, type MessageDraft } from '@/core/chat';
 import {
   chatBriefing,
   checkAnswer,
-  messageId,
   promptFor,
   type Briefing,
   type CheckedReply,
   type CompanionJournal,
-  type MessageDraft,
 } from '@/core/companion';
 import { MINUTE_MS } from '@/core/dates';
 import { put } from '@/core/records';

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import { possibleToday, RECENT_TURNS, windowEnding, type CompanionJournal } from '@/core/companion';
+import { possibleToday, RECENT_TURNS, windowEnding } from '@/core/chat';
+import type { CompanionJournal } from '@/core/companion';
 import type { LocalDate } from '@/core/dates';
 import type { Profile } from '@/core/schemas';
 import type { ServerContext } from '@/server/context';

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { MAX_ATTACHMENT_BYTES, MAX_QUESTION_LENGTH } from '@/core/companion';
+import { MAX_ATTACHMENT_BYTES, MAX_QUESTION_LENGTH } from '@/core/chat';
 import { fields } from '@/core/schemas';
 import { HttpError } from '@/server/http/errors';
 

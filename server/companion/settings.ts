@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ANSWER_WITHIN_S } from '@/core/companion';
+import { ANSWER_WITHIN_S } from '@/core/chat';
 import { secureUrl } from '@/server/http/secure-url';
 
 export const companionSettings = z

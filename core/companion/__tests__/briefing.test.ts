@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { possibleToday } from '@/core/chat';
 import {
   attachedText,
   chatBriefing,
   checkAnswer,
   insightBriefing,
   MOST_TOPICS,
-  possibleToday,
   promptFor,
   type CompanionJournal,
 } from '@/core/companion';

@@ -3,7 +3,8 @@ import { inspect } from 'node:util';
 
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
-import { MAX_ATTACHMENT_BYTES, promptFor } from '@/core/companion';
+import { MAX_ATTACHMENT_BYTES } from '@/core/chat';
+import { promptFor } from '@/core/companion';
 import { addDays, localDateOf } from '@/core/dates';
 import { put } from '@/core/records';
 import { STAND_IN_REPLY } from '@/dev/ai';
