@@ -1,15 +1,14 @@
 import { Slot } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { preloadDeferred } from '@/components/deferred';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { isPrivateInTransit } from '@/core/transport';
 import { useServices } from '@/hooks/use-services';
 
+import { preloadScreens } from './preload';
 import { QueryScope } from './query-scope';
 import { ShellFrame } from './shell-frame';
 
@@ -57,9 +56,8 @@ export function RootLayout() {
   const ready = useStore(useServices().sessions.state, ({ status }) => status !== 'opening');
 
   useEffect(() => {
-    // A phone has all of its code in the one bundle.
-    if (!ready || Platform.OS !== 'web') return;
-    const timer = setTimeout(preloadDeferred, PRELOAD_AFTER_MS);
+    if (!ready) return;
+    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [ready]);
 

@@ -7,6 +7,7 @@ import { platformHealth } from '@/services/device-health';
 import { files } from '@/services/files';
 import { newId } from '@/services/ids';
 
+import './content-policy';
 import { joinPeers } from './peers';
 import { presence } from './presence';
 import { vault } from './vault';

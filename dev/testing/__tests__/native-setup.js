@@ -50,6 +50,10 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
   createURL: (path) => `sprigday://${path}`,
 }));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
 jest.mock('react-native-snackbar', () => ({ Snackbar: { show: jest.fn(), dismiss: jest.fn() } }));
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = require('node:crypto');

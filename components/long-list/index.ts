@@ -1,7 +1,7 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { deferredScreen } from './deferred';
+import { deferredScreen } from '@/components/deferred';
 
 /** A list that draws only the rows in view. Reached from here alone, it stays out of the first load. */
 export const LongList = deferredScreen(

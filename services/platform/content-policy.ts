@@ -1,0 +1,2 @@
+// A phone has no content policy to obey.
+export {};
