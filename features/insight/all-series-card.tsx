@@ -38,7 +38,13 @@ function SeriesRow({ series, period, onOpen }: Props & { series: Series }) {
       icon={series.icon}
       hue={series.hue}
       trailing={
-        <Sparkline values={crowded ? movingAverage(values) : values} span={span} hue={series.hue} />
+        <Sparkline
+          values={crowded ? movingAverage(values) : values}
+          span={span}
+          hue={series.hue}
+          // The others are not logged daily, and would be a dust of dots.
+          bridgeGaps={series.group !== 'metric'}
+        />
       }
       onPress={() => onOpen({ seriesIds: [series.id] })}
     />

@@ -104,7 +104,7 @@ export function ChartCard({ read, ...props }: Props & { read: ReturnType<UseSeri
   return (
     <Card style={styles.card}>
       <Row spread>
-        <PeriodButton period={period} onChange={onChange} />
+        <PeriodButton range={view.range} period={period} onChange={onChange} />
         <Button
           compact
           label={t('insight.choose.open')}

@@ -1,8 +1,8 @@
 import type { ChartBand, ChartLine, Dash, Quantity } from '@/components/chart';
-import type { HueName, IconName } from '@/constants/theme';
 import { addDays, type LocalDate } from '@/core/dates';
 import type { JournalEvent } from '@/core/schemas';
 import { AVERAGE_DAYS, movingAverage, seriesWithin, shiftSeries } from '@/core/trends';
+import { EVENT_LOOKS } from '@/features/events';
 import type { Series } from '@/hooks/series';
 import { i18n } from '@/services/i18n';
 
@@ -10,17 +10,11 @@ import { lastComparedDay, type Period } from './period';
 
 const DASHES: readonly Dash[] = ['solid', 'dashed', 'dotted'];
 
-const EVENT_LOOKS: Record<JournalEvent['type'], { hue: HueName; icon: IconName }> = {
-  illness: { hue: 'caution', icon: 'thermometer' },
-  travel: { hue: 'water', icon: 'airplane' },
-  other: { hue: 'slate', icon: 'flag' },
-};
-
 export const bandOf = ({ type, startDate, endDate, note }: JournalEvent): ChartBand => ({
   ...EVENT_LOOKS[type],
   from: startDate,
   to: endDate,
-  label: i18n.t(`insight.events.${type}`),
+  label: i18n.t(`events.types.${type}`),
   detail: note || undefined,
 });
 

@@ -11,6 +11,7 @@ import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { SPACE } from '@/constants/theme';
 import type { LocalDate } from '@/core/dates';
+import type { Range } from '@/core/trends';
 import { spanText } from '@/services/format';
 
 import type { Period } from './period';
@@ -56,10 +57,11 @@ function PeriodSheet({ period, onChange, onClose }: Props & { onClose: () => voi
   );
 }
 
-export function PeriodButton({ period, onChange }: Props) {
+export function PeriodButton({ range, period, onChange }: Props & { range: Range }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const text = spanText(period.span, period.today);
+  const latest = period.span.to === period.today;
+  const text = latest ? t(`insight.range.latest.${range}`) : spanText(period.span, period.today);
   return (
     <>
       <Tappable
@@ -67,7 +69,7 @@ export function PeriodButton({ period, onChange }: Props) {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Text variant="strong">{text}</Text>
+        <Text variant={latest ? 'strong' : 'label'}>{text}</Text>
         <Icon name="chevron-down" tone="supporting" size={16} />
       </Tappable>
       {open && <PeriodSheet period={period} onChange={onChange} onClose={() => setOpen(false)} />}

@@ -3,6 +3,8 @@ import { MIN_PAIRED_DAYS, type PairReading, type Pattern } from '@/core/patterns
 import type { Series } from '@/hooks/series';
 import { i18n } from '@/services/i18n';
 
+import { unbroken } from './unbroken';
+
 /** A pattern in words, with the series that it names. */
 export interface Reading {
   key: string;
@@ -16,9 +18,6 @@ export interface Reading {
 }
 
 const strengthOf = (size: number) => (size >= 0.5 ? 'strong' : size >= 0.3 ? 'moderate' : 'slight');
-
-/** Keeps a figure and its unit on one line. */
-const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
 
 /** Null when the two averages would read the same, which is no evidence to show. */
 export function readingOf(pattern: Pattern, series: readonly Series[]): Reading | null {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/button';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { OptionCard } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { naturalId, put, remove } from '@/core/records';
@@ -14,8 +13,6 @@ import { useSave } from '@/hooks/use-save';
 
 import { idsOf, seriesWithIds } from './chosen-series';
 import type { ChangeView } from './use-insight-view';
-
-const styles = StyleSheet.create({ option: { flex: 1 } });
 
 interface Props {
   series: readonly Series[];
@@ -60,16 +57,17 @@ export function SavedSheet({ series, chosen, range, onOpen, onClose }: Props) {
         };
         return (
           <Row key={comparison.id} gap="xxs">
-            <OptionCard
-              title={nameOf(members)}
-              note={t(`insight.range.long.${comparison.range}`)}
-              icon={members[0]?.icon ?? 'bookmark'}
-              hue={members[0]?.hue}
-              recommended={comparison.id === currentId}
-              disabled={members.length === 0}
-              onPress={open}
-              style={styles.option}
-            />
+            <Column fill>
+              <OptionCard
+                title={nameOf(members)}
+                note={t(`insight.range.long.${comparison.range}`)}
+                icon={members[0]?.icon ?? 'bookmark'}
+                hue={members[0]?.hue}
+                recommended={comparison.id === currentId}
+                disabled={members.length === 0}
+                onPress={open}
+              />
+            </Column>
             <IconButton
               plain
               icon="trash-outline"

@@ -10,6 +10,7 @@ import { pairedDays } from '@/core/patterns';
 import { dayValueText, quantityOf } from './insight-lines';
 import { comparedValues, type Period } from './period';
 import type { Reading } from './reading-text';
+import { unbroken } from './unbroken';
 
 interface Props {
   reading: Reading;
@@ -29,7 +30,7 @@ export function ScatterSheet({ reading, period, onClose }: Props) {
     name:
       a.kind === 'check'
         ? t('common.labelled', { label: a.name, value: dayValueText(a, side === 'lower' ? 0 : 1) })
-        : t(`insight.scatter.${side}`, { name: a.name, threshold: a.format(threshold) }),
+        : t(`insight.scatter.${side}`, { name: a.name, threshold: unbroken(a.format(threshold)) }),
     value: b.format(pattern.evidence[side].mean),
     note: t('insight.scatter.mean', { name: b.name, count: pattern.evidence[side].days }),
   });

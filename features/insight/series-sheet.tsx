@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { Column, Row } from '@/components/layout';
@@ -10,6 +11,8 @@ import { TextField } from '@/components/text-field';
 import { groupBy } from '@/core/collections';
 import { MAX_COMPARED } from '@/core/trends';
 import type { Series } from '@/hooks/series';
+
+const styles = StyleSheet.create({ ownLine: { width: '100%' } });
 
 /** Without case, accents or outer spaces. */
 const searchable = (text: string) =>
@@ -30,16 +33,14 @@ export function SeriesSheet({ offered, initialIds, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [ids, setIds] = useState(initialIds);
-  const [refused, setRefused] = useState<Series | null>(null);
+  const [refusedId, setRefusedId] = useState<string | null>(null);
 
   const matches = offered.filter(({ name }) => searchable(name).includes(searchable(query)));
 
-  const toggle = (series: Series) => {
-    const next = ids.includes(series.id)
-      ? ids.filter((id) => id !== series.id)
-      : [...ids, series.id];
-    if (next.length > MAX_COMPARED) return setRefused(series);
-    setRefused(null);
+  const toggle = (id: string) => {
+    const next = ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+    if (next.length > MAX_COMPARED) return setRefusedId(id);
+    setRefusedId(null);
     setIds(next);
     // With everything unticked, the chart keeps its last series until another is chosen.
     if (next.length > 0) onChoose(next);
@@ -67,22 +68,25 @@ export function SeriesSheet({ offered, initialIds, onChoose, onClose }: Props) {
           </Heading>
           <Row wrap>
             {members.map((series) => (
-              <Chip
-                key={series.id}
-                label={series.name}
-                icon={series.icon}
-                hue={series.hue}
-                selected={ids.includes(series.id)}
-                onPress={() => toggle(series)}
-              />
+              <Fragment key={series.id}>
+                <Chip
+                  label={series.name}
+                  icon={series.icon}
+                  hue={series.hue}
+                  selected={ids.includes(series.id)}
+                  onPress={() => toggle(series.id)}
+                />
+                {refusedId === series.id && (
+                  <View style={styles.ownLine}>
+                    <Notice
+                      title={t('insight.choose.full')}
+                      text={t('insight.choose.makeRoom', { name: series.name })}
+                    />
+                  </View>
+                )}
+              </Fragment>
             ))}
           </Row>
-          {refused?.group === group && (
-            <Notice
-              title={t('insight.choose.full')}
-              text={t('insight.choose.makeRoom', { name: refused.name })}
-            />
-          )}
         </Column>
       ))}
       {matches.length === 0 && (

@@ -11,7 +11,7 @@ import { SPACE } from '@/constants/theme';
 import { daysBetween } from '@/core/dates';
 import { MIN_TREND_DAYS, MIN_WEEK_VALUES, WEEK_DAYS, type Week } from '@/core/trends';
 import type { Series } from '@/hooks/series';
-import { spanText } from '@/services/format';
+import { dateText } from '@/services/format';
 
 import { lastComparedDay, type Period } from './period';
 import { weeklySummary } from './weekly-summary';
@@ -21,17 +21,12 @@ const styles = StyleSheet.create({
   week: { flexGrow: 1, flexBasis: 116, padding: SPACE.sm, gap: 0 },
 });
 
-interface SeriesProps {
-  series: Series;
-  period: Period;
-}
-
-function WeekTile({ week, series, period }: SeriesProps & { week: Week }) {
+function WeekTile({ week, series }: { week: Week; series: Series }) {
   const { t } = useTranslation();
   return (
     <Inset testID="week" style={styles.week}>
       <Text variant="small" tone="supporting">
-        {spanText(week.span, period.today)}
+        {t('common.span', { from: dateText(week.span.from), to: dateText(week.span.to) })}
       </Text>
       {week.mean !== null && week.logged >= MIN_WEEK_VALUES ? (
         <Text variant="value">{series.format(week.mean)}</Text>
@@ -47,7 +42,7 @@ function WeekTile({ week, series, period }: SeriesProps & { week: Week }) {
   );
 }
 
-function SeriesWeeks({ series, period }: SeriesProps) {
+function SeriesWeeks({ series, period }: { series: Series; period: Period }) {
   const { t } = useTranslation();
   const { current, previous, change, loggedDays, tooNew } = weeklySummary(series, period);
   const end = lastComparedDay(series, period);
@@ -92,8 +87,8 @@ function SeriesWeeks({ series, period }: SeriesProps) {
       ) : (
         <>
           <Row wrap style={styles.weeks}>
-            <WeekTile week={previous} series={series} period={period} />
-            <WeekTile week={current} series={series} period={period} />
+            <WeekTile week={previous} series={series} />
+            <WeekTile week={current} series={series} />
           </Row>
           {notes.length > 0 && (
             <Text variant="small" tone="supporting">

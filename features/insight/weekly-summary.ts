@@ -11,27 +11,33 @@ import { numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
 import { lastComparedDay, type Period } from './period';
+import { unbroken } from './unbroken';
 
-export interface ChangeText {
+interface ChangeText {
   icon: IconName;
   /** "Up 12.5%" */
   headline: string;
-  /** "+35 min a day" */
+  /** "(+35 min)", or nothing where the difference rounds to zero. */
   amount: string;
 }
 
 const ICONS = { up: 'arrow-up', down: 'arrow-down', steady: 'reorder-two' } as const;
 
-export function changeText(
+function changeText(
   { current, previous, changePct, steady }: WeekChange,
-  format: Series['format'],
+  { format, kind }: Series,
 ): ChangeText {
   const direction = current > previous ? 'up' : 'down';
-  const size = format(Math.abs(current - previous));
+  const difference = Math.abs(current - previous);
+  // A habit's mean is itself a percentage, so its difference is given in points.
+  const size =
+    kind === 'check'
+      ? i18n.t('insight.weekly.points', { count: Math.round(100 * difference) })
+      : format(difference);
   const amount =
-    size === format(0)
-      ? i18n.t('insight.weekly.same')
-      : i18n.t(`insight.weekly.${direction}.amount`, { size });
+    format(difference) === format(0)
+      ? ''
+      : i18n.t(`insight.weekly.${direction}.amount`, { size: unbroken(size) });
 
   if (steady) return { icon: ICONS.steady, headline: i18n.t('insight.weekly.steady'), amount };
   if (changePct === null) {
@@ -56,7 +62,7 @@ export function weeklySummary(series: Series, period: Period) {
   const loggedDays = seriesWithin(series.values, period.span).size;
   return {
     ...lastTwoWeeks(series.values, end, period.excluded),
-    change: change && changeText(change, series.format),
+    change: change && changeText(change, series),
     loggedDays,
     tooNew: !change && loggedDays < MIN_TREND_DAYS,
   };
