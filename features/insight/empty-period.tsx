@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/notice';
@@ -31,18 +31,15 @@ interface SearchProps {
 /** Reads one stretch and reports the last day on which a wanted series was logged. */
 function Search({ span, wanted, onDone }: SearchProps) {
   const read = useAllSeries(span);
-  const report = useEffectEvent(() =>
-    onDone(
-      read.series
-        .filter((series) => wanted?.some(({ id }) => id === series.id) ?? true)
-        .flatMap(({ values }) => [...seriesWithin(values, span).keys()])
-        .sort()
-        .at(-1),
-    ),
-  );
+  const ready = read.status === 'ready';
+  const latest = read.series
+    .filter((series) => wanted?.some(({ id }) => id === series.id) ?? true)
+    .flatMap(({ values }) => [...seriesWithin(values, span).keys()].slice(-1))
+    .sort()
+    .at(-1);
   useEffect(() => {
-    if (read.status === 'ready') report();
-  }, [read.status]);
+    if (ready) onDone(latest);
+  }, [ready, latest, onDone]);
 
   return (
     <WhenLoaded read={read}>

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { LocalDate } from '@/core/dates';
 import { MAX_COMPARED, type Range } from '@/core/trends';
@@ -34,13 +34,14 @@ const LAUNCH: Passing = { end: null, includeSickDays: false, shiftedId: null };
 function useLinkedSeries(change: ChangeView) {
   const { series } = useLocalSearchParams<{ series?: string | string[] }>();
   const linked = series?.toString();
-  const open = useEffectEvent((ids: string) => {
-    change({ seriesIds: [...new Set(ids.split(','))].slice(0, MAX_COMPARED), end: null });
-    router.setParams({ series: undefined });
-  });
+  const opened = useRef<string>(undefined);
   useEffect(() => {
-    if (linked) open(linked);
-  }, [linked]);
+    if (linked === opened.current) return;
+    opened.current = linked;
+    if (!linked) return;
+    change({ seriesIds: [...new Set(linked.split(','))].slice(0, MAX_COMPARED), end: null });
+    router.setParams({ series: undefined });
+  }, [linked, change]);
 }
 
 export function useInsightView(): [InsightView, ChangeView] {
