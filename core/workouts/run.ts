@@ -35,7 +35,7 @@ export interface IntervalRun extends Run {
   shape: Shape;
   reps: Rep[];
   work: Stretch;
-  /** Over the largest group of like reps. Fade is their later half's pace less their earlier half's. */
+  /** A rep is compared only with those of its length and target. Fade is later pace less earlier. */
   pacing: { reps: number; spreadSPerKm: number; fadeSPerKm: number } | null;
   recoveries: { avgHr: number | null; hrDrop: number | null };
 }
@@ -100,15 +100,18 @@ function pacingOf(reps: readonly Rep[]): IntervalRun['pacing'] {
     if (group) group.push(rep);
     else groups.push([rep]);
   }
-  const alike = groups.reduce<Rep[]>((a, b) => (b.length > a.length ? b : a), []);
-  if (alike.length < 2) return null;
-  const paces = known(alike.map((rep) => rep.paceSPerKm));
-  const half = Math.floor(alike.length / 2);
-  const paceOver = (some: Rep[]) => stretchOf(some).paceSPerKm ?? 0;
+  const sets = groups.filter((group) => group.length > 1);
+  if (sets.length === 0) return null;
+  const halfOf = (set: Rep[]) => Math.floor(set.length / 2);
+  const paceOver = (pick: (set: Rep[]) => Rep[]) => stretchOf(sets.flatMap(pick)).paceSPerKm ?? 0;
+  const spreads = sets
+    .map((set) => known(set.map((rep) => rep.paceSPerKm)))
+    .map((paces) => Math.max(...paces) - Math.min(...paces));
   return {
-    reps: alike.length,
-    spreadSPerKm: Math.max(...paces) - Math.min(...paces),
-    fadeSPerKm: paceOver(alike.slice(-half)) - paceOver(alike.slice(0, half)),
+    reps: sets.flat().length,
+    spreadSPerKm: Math.max(...spreads),
+    fadeSPerKm:
+      paceOver((set) => set.slice(-halfOf(set))) - paceOver((set) => set.slice(0, halfOf(set))),
   };
 }
 

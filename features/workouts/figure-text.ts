@@ -11,7 +11,7 @@ import {
 import { durationText, numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
-import { distanceText, withUnit, workoutLine } from './workout-display';
+import { distanceText, withUnit } from './workout-display';
 
 const MOST_SETS_SPELLED_OUT = 7;
 
@@ -88,6 +88,18 @@ export function lengthText({ unit, value }: Length): string {
     : distanceText(value, 'metric', 2);
 }
 
+/** "200–400–800 m" or "1–2–3 min". Null unless the reps are single ones in one such unit. */
+function ladderText(sets: Shape['sets']): string | null {
+  const areAll = (unit: Length['unit'], step: number) =>
+    sets.length > 2 &&
+    sets.every(
+      ({ count, length }) => count === 1 && length.unit === unit && length.value % step === 0,
+    );
+  const rungs = (size: number) => sets.map(({ length }) => length.value / size).join('–');
+  if (areAll('m', 50)) return withUnit(rungs(1), i18n.t('workouts.units.metres'));
+  return areAll('s', 60) ? i18n.t('common.duration.minutes', { minutes: rungs(60) }) : null;
+}
+
 /** "2 × 2 min + 6 × 1 min" */
 export function repsText({ sets }: Shape): string {
   if (sets.length > MOST_SETS_SPELLED_OUT) {
@@ -95,6 +107,8 @@ export function repsText({ sets }: Shape): string {
       count: sets.reduce((sum, set) => sum + set.count, 0),
     });
   }
+  const ladder = ladderText(sets);
+  if (ladder) return ladder;
   const parts = sets.map(({ count, length }) =>
     count === 1 && sets.length > 1
       ? lengthText(length)
@@ -133,5 +147,6 @@ export function shapeWords(
       '',
     ];
   }
-  return [workoutLine(workout, units), ''];
+  const { distanceM, durationS } = workout;
+  return [distanceM ? distanceText(distanceM, units) : durationText(durationS / 60), ''];
 }

@@ -57,7 +57,7 @@ function Bars({ plot: { bars, ticks }, small }: { plot: LapPlot; small?: boolean
           {!small &&
             number !== null &&
             number % numberEvery === 0 &&
-            (index < bars.length - 1 || weight > widest / 2) && (
+            (index < bars.length - 1 || weight > 0.7 * widest || efforts.length < MOST_NUMBERS) && (
               <Text
                 centered
                 variant="small"

@@ -48,7 +48,8 @@ export function plotLaps(segments: readonly Segment[], units: UnitSystem): LapPl
       const judged = offTargetSPerKm === 0 ? 'hit' : 'miss';
       return {
         mark: !isEffort(segment) ? 'easy' : offTargetSPerKm === null ? 'work' : judged,
-        weight: Math.min(durationS, longestS),
+        // The root keeps a 200 m rep visible beside a mile.
+        weight: Math.sqrt(Math.min(durationS, longestS)) * (isEffort(segment) ? 1 : 0.6),
         height: paceSPerKm ? heightOf(paceSPerKm) : 0,
         band: target && { low: heightOf(target.slowSPerKm), high: heightOf(target.fastSPerKm) },
         number: efforts.indexOf(segment) + 1 || null,

@@ -53,8 +53,8 @@ export function RecentTraining({ kind }: { kind: Kind }) {
   return (
     <HeroCard>
       <WhenLoaded read={read}>
-        <Row spread wrap style={styles.content}>
-          <Column accessible testID="recent-training" gap="xxs">
+        <Row style={styles.content}>
+          <Column accessible fill gap="xxs">
             <Text variant="kicker" tone="action">
               {t('workouts.list.lastWeek')}
             </Text>

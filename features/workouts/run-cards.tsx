@@ -23,7 +23,7 @@ function intervalStats({ pacing, recoveries }: IntervalRun, units: UnitSystem): 
     stats.push({
       name: i18n.t(`workouts.run.${name}`),
       value,
-      note: i18n.t(`workouts.run.${name}Note`, { count: pacing?.reps }),
+      note: i18n.t(`workouts.run.${name}Note`),
     });
   if (pacing) {
     const { spreadSPerKm, fadeSPerKm } = pacing;

@@ -145,7 +145,7 @@ export const workouts = {
     planned: 'The reps are those of your plan.',
     inferred: 'The reps were found from the changes of pace.',
     evenness: 'Evenness',
-    evennessNote: 'Fastest to slowest of {{count}} equal reps',
+    evennessNote: 'Fastest to slowest rep of one length',
     fade: 'Fade',
     fadeNote: 'Later reps against earlier ones',
     recoveryHr: 'Recovery heart rate',

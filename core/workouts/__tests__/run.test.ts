@@ -151,9 +151,9 @@ describe('an interval run', () => {
       ...[240, 241, 243].map((pace) => metresAt(1600, pace)),
     ];
     expect(intervals(session(reps, secondsAt(90, 450))).pacing).toEqual({
-      reps: 3,
+      reps: 5,
       spreadSPerKm: expect.closeTo(3),
-      fadeSPerKm: expect.closeTo(3),
+      fadeSPerKm: expect.closeTo(2.4),
     });
   });
 
