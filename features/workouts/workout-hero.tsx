@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { HeroCard } from '@/components/card';
 import { Column, Divider } from '@/components/layout';
 import { Heading, Text } from '@/components/text';
-import { daysBetween } from '@/core/dates';
+import { WINDOW_DAYS, windowEnding } from '@/core/chat';
 import type { Breakdown } from '@/core/workouts';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
@@ -17,8 +17,6 @@ import { keyFigures } from './key-figures';
 import { dayVerdicts, recordsVerdict, runVerdict } from './verdict-text';
 import { Verdicts } from './verdicts';
 import { creditText, dotted, SPORT_LOOKS } from './workout-display';
-
-const WINDOW_DAYS = 90;
 
 interface Props {
   breakdown: Breakdown;
@@ -62,7 +60,7 @@ export function WorkoutHero({ breakdown, compared }: Props) {
           ...dayVerdicts(day),
         ]}
       />
-      {daysBetween(workout.date, today) < WINDOW_DAYS ? (
+      {workout.date >= windowEnding(today).from ? (
         <Button
           icon="chatbubble-ellipses"
           label={t('workouts.ask.action')}
