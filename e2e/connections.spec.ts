@@ -1,10 +1,13 @@
-import { addDays } from '@/core/dates';
+import { eq } from 'drizzle-orm';
+
+import { addDays, MINUTE_MS } from '@/core/dates';
 import { connect } from '@/dev/providers/connect';
 import { sampleHevy } from '@/dev/providers/sample/hevy';
 import { plannedTrackSession, stravaStub } from '@/dev/providers/sample/intervals';
 import { DEV_WEB_ROOT } from '@/dev/testing/browser';
 import { startTestBackend } from '@/dev/testing/test-backend';
-import { endPremium, grantPremium } from '@/server/premium';
+import { accounts } from '@/server/account/tables';
+import { grantPremium } from '@/server/premium';
 
 import { expect, expectAccessible, goOffline, openAs, returnToApp, test, today } from './fixtures';
 
@@ -35,7 +38,11 @@ test('acceptance 10: when Premium expires the connection shows paused and its wo
   await expect(card).toContainText('1 activity came through Strava');
   await expect(page).toHaveURL('/connections');
 
-  await endPremium(backend.context, user.account.id);
+  // Time alone ends it, so the app shows the pause before the server has written it down.
+  await backend.context.db
+    .update(accounts)
+    .set({ premiumExpiresAt: Date.now() - MINUTE_MS })
+    .where(eq(accounts.id, user.account.id));
   await returnToApp(page);
   await expect(card).toContainText('Paused');
   await expect(card.getByRole('button')).toHaveText(['Disconnect']);

@@ -67,6 +67,8 @@ export function useConnect() {
   const profileId = useProfile().id;
   const pull = usePull();
   return useMutation({
+    // A personal key should not stay in the cache once its form has closed.
+    gcTime: 0,
     async mutationFn(proof: Proof) {
       await sync.now();
       const path = 'key' in proof ? '/connections/key' : '/connections/complete';
