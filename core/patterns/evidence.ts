@@ -1,4 +1,4 @@
-import { addDays, type DailySeries, type LocalDate } from '@/core/dates';
+import { dayNumber, type DailySeries, type LocalDate } from '@/core/dates';
 import { meanOf } from '@/core/trends';
 
 export interface PairedDay {
@@ -18,10 +18,14 @@ export interface Evidence {
 
 /** The days on which `b` was logged and `a` was logged `lagDays` earlier. */
 export function pairedDays(a: DailySeries, b: DailySeries, lagDays: number): PairedDay[] {
-  return [...b].flatMap(([date, later]) => {
-    const earlier = a.get(lagDays === 0 ? date : addDays(date, -lagDays));
-    return earlier === undefined ? [] : [{ date, a: earlier, b: later }];
+  const aByDay = new Map<number, number>();
+  a.forEach((value, date) => aByDay.set(dayNumber(date) + lagDays, value));
+  const days: PairedDay[] = [];
+  b.forEach((later, date) => {
+    const earlier = aByDay.get(dayNumber(date));
+    if (earlier !== undefined) days.push({ date, a: earlier, b: later });
   });
+  return days;
 }
 
 /** The value that parts the days most evenly while keeping equal values on one side. */

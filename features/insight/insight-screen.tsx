@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/button';
-// Other imports run at first use, too late for the chart's code to be preloaded.
-import '@/components/chart';
 import { Screen } from '@/components/screen';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
