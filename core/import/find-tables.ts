@@ -106,7 +106,7 @@ export function* findTables(rows: CsvRow[]): Work<{
     const found = undated.length > 0 ? findNames(undated, index, hasReadings) : null;
     // A lone cell just above new names is their table's title, not a row of the last one.
     const hasTitle = found && undated[found.at - 1]?.cells.filter(Boolean).length === 1;
-    if (hasReadings) keep(undated.slice(0, hasTitle ? found.at - 1 : found?.at));
+    if (hasReadings || !found) keep(undated.slice(0, hasTitle ? found.at - 1 : found?.at));
     if (found) {
       // Names that come again, as after a page break, carry on their table.
       const key = JSON.stringify(found.names);

@@ -6,10 +6,11 @@ import { excerpt } from './problems';
 import type { Reading } from './readings';
 import type { Target } from './targets';
 import { subjectOfRow, toRecords, typeOfRow, type Incoming, type ReadingRow } from './to-records';
-import { between, forEach, type Work } from './work';
+import { between, forEach, inTurn, type Work } from './work';
 
 /** What a file's readings come to beside those that the profile already holds. */
 export interface Plan {
+  incoming: readonly Incoming[];
   added: ReadingRow[];
   /** Readings for which an earlier import holds another value. */
   differing: { row: ReadingRow; held: ReadingRow & { importId: string } }[];
@@ -55,13 +56,21 @@ export function* planImport(
   profileId: string,
   heldRows: readonly ReadingRow[],
 ): Work<Plan> {
-  const incoming = yield* between(0, 0.7, toRecords(readings, profileId));
+  const incoming = yield* between(0, 0.8, toRecords(readings, profileId));
+  return yield* between(0.8, 1, reconcile(incoming, heldRows));
+}
+
+/** The part of planning that depends on the journal, to be done again if that may have changed. */
+export function* reconcile(
+  incoming: readonly Incoming[],
+  heldRows: readonly ReadingRow[],
+): Work<Plan> {
   const byId = new Map<string, ReadingRow>();
   const claimed = new Set<ReadingRow>();
   const pool = createPool();
   const unknown: ReadingRow[] = [];
   const unmatched: ReadingRow[] = [];
-  const plan: Plan = { added: [], differing: [], alreadyHeld: 0 };
+  const plan: Plan = { incoming, added: [], differing: [], alreadyHeld: 0 };
 
   function matchById({ row, formerId }: Incoming) {
     const held = byId.get(row.id);
@@ -87,20 +96,15 @@ export function* planImport(
     }
   }
 
-  yield* between(
-    0.7,
-    0.75,
+  const passes = [
     forEach(heldRows, (row) => byId.set(row.id, row)),
-  );
-  yield* between(0.75, 0.8, forEach(incoming, matchById));
-  yield* between(
-    0.8,
-    0.9,
+    forEach(incoming, matchById),
     forEach(heldRows, (row) => claimed.has(row) || pool.add(row)),
-  );
-  yield* between(0.9, 0.95, forEach(unknown, matchByContent));
-  yield* between(0.95, 1, forEach(unmatched, place));
-  return { ...plan, alreadyHeld: readings.length - plan.added.length - plan.differing.length };
+    forEach(unknown, matchByContent),
+    forEach(unmatched, place),
+  ];
+  yield* inTurn(passes, (pass) => pass);
+  return { ...plan, alreadyHeld: incoming.length - plan.added.length - plan.differing.length };
 }
 
 /** Undoing a replacement needs the old values, and an import's record holds only so many. */

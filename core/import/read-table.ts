@@ -77,14 +77,14 @@ export function* readTable(
   const columns = new Map<string, Column>();
   const narrowest = rawRows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
   const width = Math.max(names.length, narrowest);
-  /** A date in a row of its own, which the times below it belong to. */
+  /** A date without a time, which the times without a date below it belong to. */
   let heading: Stamp | null = null;
 
   function stampOf(row: CsvRow, index: number): Stamp | null {
     const cell = cellAt(row, index);
     const own = parseStamp(cell);
     const time = own?.time ?? parseTime(own || !cell ? cellAt(row, layout.time) : cell);
-    if (own || !time) heading = row.cells.filter(Boolean).length === 1 ? own : null;
+    if (own || !time) heading = time ? null : own;
     const stamp = own ?? heading;
     return stamp && { ...stamp, time };
   }

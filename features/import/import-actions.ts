@@ -6,6 +6,7 @@ import {
   planImport,
   previewFile,
   readCsv,
+  reconcile,
   undoEdits,
   type Choices,
   type CsvFile,
@@ -23,7 +24,7 @@ import type { Journal, ReadRecords } from '@/services/journal';
 import { runWork, type Progress } from './run-work';
 
 /** The share of an import's time that comes before the journal starts to save. */
-const BEFORE_SAVING = 0.7;
+const BEFORE_SAVING = 0.6;
 
 export async function openFile(
   picked: Pick<PickedFile, 'size' | 'readBytes' | 'discard'>,
@@ -42,11 +43,11 @@ async function heldReadings(read: ReadRecords, profileId: string, span?: DateSpa
   return [...entries, ...(await read('measurement', profileId, span))];
 }
 
-async function planFor(read: ReadRecords, profileId: string, { readings, span }: Preview) {
-  // A time in UTC may have fallen on the next or previous day where it was first imported.
-  const around = span && { from: addDays(span.from, -1), to: addDays(span.to, 1) };
-  return planImport(readings, profileId, around ? await heldReadings(read, profileId, around) : []);
-}
+/** With a day to spare, since a time in UTC may have fallen on another where it was first imported. */
+const heldAround = async (read: ReadRecords, profileId: string, { span }: Preview) =>
+  span
+    ? heldReadings(read, profileId, { from: addDays(span.from, -1), to: addDays(span.to, 1) })
+    : [];
 
 export interface Review {
   /** The choices that it was made with. */
@@ -70,29 +71,34 @@ export async function reviewFile(
     customTypes: await read('measurementType', profileId),
   };
   const preview = await runWork(between(0, 0.4, previewFile(file, destination, choices)), progress);
-  const plan =
-    preview.questions.length > 0
-      ? null
-      : await runWork(between(0.4, 1, await planFor(read, profileId, preview)), progress);
+  if (preview.questions.length > 0) return { choices, destination, preview, plan: null };
+
+  const held = await heldAround(read, profileId, preview);
+  const plan = await runWork(
+    between(0.4, 1, planImport(preview.readings, profileId, held)),
+    progress,
+  );
   return { choices, destination, preview, plan };
 }
 
 /** Imports all of a preview's new readings or none of them. Resolves to how many it wrote. */
 export async function importPreview(
   journal: Journal,
-  preview: Preview,
+  { preview, plan: previewed }: { preview: Preview; plan: Plan },
   request: Omit<ImportRequest, 'targets'>,
   progress?: Progress,
 ): Promise<number> {
   const targets = preview.columns.map(({ target }) => target);
   const written = await journal.write(async (read) => {
     // Planned again under the lock, since a sync may have brought rows after the preview.
-    const planning = await planFor(read, request.profileId, preview);
-    const plan = await runWork(between(0, 0.6, planning), progress);
-    return runWork(
-      between(0.6, BEFORE_SAVING, importEdits(plan, { ...request, targets })),
+    const held = await heldAround(read, request.profileId, preview);
+    const plan = await runWork(between(0, 0.3, reconcile(previewed.incoming, held)), progress);
+    const edits = await runWork(
+      between(0.3, BEFORE_SAVING, importEdits(plan, { ...request, targets })),
       progress,
     );
+    progress?.onProgress?.(BEFORE_SAVING);
+    return edits;
   });
   return written.filter(({ type }) => type === 'entry' || type === 'measurement').length;
 }

@@ -144,7 +144,7 @@ export function ReviewScreen({ name, file, onClose, onDone }: Props) {
           label={count > 0 ? t('dataImport.review.import', counted(count)) : idleLabel}
           disabled={count === 0}
           busy={isStale}
-          onPress={() => saving.save(preview, replace)}
+          onPress={() => plan && saving.save(preview, plan, replace)}
         />
       </View>
       {guard.question}

@@ -41,6 +41,11 @@ describe('layouts', () => {
     ]);
   });
 
+  test('such a date may have a remark beside it', () => {
+    const remarked = SAMPLES.dateAsHeading.replaceAll('2026",', '2026",,at home');
+    expect(saved(remarked)).toEqual(saved(SAMPLES.dateAsHeading));
+  });
+
   test('times below a broken date are not given the date above it', () => {
     const broken = SAMPLES.dateAsHeading.replace('Apr 13', 'Apr 31');
     expect(saved(broken).join()).not.toContain('80.5');
