@@ -25,8 +25,6 @@ function HabitList({ title, habits }: { title?: string; habits: readonly HabitDe
       {habits.map((habit) => (
         <ListRow
           key={habit.id}
-          icon={habit.active ? 'checkmark-circle' : 'archive'}
-          hue={habit.active ? 'done' : 'slate'}
           title={habit.name}
           note={scheduleText(habit)}
           onPress={() => router.push(`/habits/${habit.id}`)}
