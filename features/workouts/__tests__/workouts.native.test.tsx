@@ -7,6 +7,8 @@ import { put } from '@/core/records';
 import { writeFit } from '@/dev/fit';
 import { renderApp } from '@/dev/testing/__tests__/render-app';
 import { metresAt, secondsAt, setOf, workoutOn } from '@/dev/testing/workouts';
+// Loaded up front: with a cold cache, compiling the FIT parser outlasts a query's timeout.
+import '@/features/workouts/views';
 import { files } from '@/services/files';
 
 const inMiles = (id) =>
