@@ -3,14 +3,15 @@ import { eq } from 'drizzle-orm';
 import type { Account } from '@/core/account';
 import { put } from '@/core/records';
 import { LINK_MINUTES, sendEmailLink, spendEmailLink } from '@/server/auth/email-links';
+import { hashToken } from '@/server/auth/tokens';
 import type { ServerContext } from '@/server/context';
 import { accountDeleted } from '@/server/http/errors';
 import { ownProfile, writeRecords } from '@/server/sync';
 
 import { accounts } from './tables';
 
-/** A link is good for one profile's PIN and for nothing else. */
-const purposeFor = (profileId: string) => `reset-pin/${profileId}`;
+/** A link is good for one profile's PIN alone. It may outlive the profile, so it holds a hash. */
+const purposeFor = (profileId: string) => `reset-pin/${hashToken(profileId)}`;
 
 export async function sendPinReset(context: ServerContext, account: Account, profileId: string) {
   const { name } = await ownProfile(context.db, account.id, profileId);

@@ -1,0 +1,60 @@
+import { expect, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { MINUTE_MS } from '@/core/dates';
+import { hashPin, newProfile } from '@/core/profiles';
+import { put } from '@/core/records';
+import { renderApp } from '@/dev/testing/__tests__/render-app';
+import { newId } from '@/services/ids';
+
+const lockedProfile = (name: string, pin: string) => ({
+  ...newProfile({ id: newId(), name, birthYear: null, unitSystem: 'metric', createdAt: 2 }),
+  pinHash: hashPin(pin, 'salt'),
+});
+
+const enterPin = async (pin: string) =>
+  fireEvent.changeText(await screen.findByLabelText('PIN'), pin);
+const todayOf = (name: string) => `Switch profile: ${name}`;
+
+test("a reminder's link switches behind the PIN, which a suspended app asks for again", async () => {
+  const [sam, kim] = [lockedProfile('Sam', '2468'), lockedProfile('Kim', '1357')];
+  const listeners = new Set<(inForeground: boolean) => void>();
+  let aheadMs = 0;
+  const setForeground = (value: boolean) =>
+    act(() => listeners.forEach((listener) => listener(value)));
+  await renderApp({
+    path: `/?profile=${kim.id}`,
+    records: () => [put('profile', sam), put('profile', kim)],
+    services: {
+      now: () => Date.now() + aheadMs,
+      presence: {
+        onConnectivity: () => () => {},
+        onForeground(listener: (inForeground: boolean) => void) {
+          listeners.add(listener);
+          return () => void listeners.delete(listener);
+        },
+      },
+    },
+  });
+  await screen.findByRole('heading', { name: 'Kim' });
+
+  act(() => router.navigate({ pathname: '/', params: { profile: sam.id } }));
+  await screen.findByRole('heading', { name: 'Sam' });
+  await enterPin('1357');
+  await screen.findByText('That is not the PIN. Try again.');
+  await enterPin('2468');
+  await screen.findByLabelText(todayOf('Sam'));
+
+  setForeground(false);
+  expect(screen.getByTestId('privacy-veil')).toBeVisible();
+  aheadMs = MINUTE_MS;
+  setForeground(true);
+  expect(screen.queryByLabelText(todayOf('Sam'))).toBeNull();
+  await enterPin('2468');
+  await screen.findByLabelText(todayOf('Sam'));
+
+  act(() => router.navigate({ pathname: '/', params: { profile: kim.id } }));
+  await enterPin('1357');
+  expect(await screen.findByLabelText(todayOf('Kim'))).toBeVisible();
+});
