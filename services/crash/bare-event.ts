@@ -4,8 +4,8 @@ const ERROR_CLASS = /^\w*(Error|Exception|Rejection)$/;
 const BUNDLE = /\.(js|bundle|jsbundle)$/;
 
 /** Lines of a long message get parsed as frames, and a frame can name the page with its query. */
-const isCode = ({ filename = '', lineno }: StackFrame) =>
-  BUNDLE.test(filename) && lineno !== undefined;
+const isCode = ({ filename = '', lineno }: StackFrame, message = '') =>
+  BUNDLE.test(filename) && lineno !== undefined && !new RegExp(`:0*${lineno}(?!\\d)`).test(message);
 
 const bareFrame = (frame: StackFrame): StackFrame => ({
   filename: frame.filename,
@@ -15,10 +15,12 @@ const bareFrame = (frame: StackFrame): StackFrame => ({
   in_app: frame.in_app,
 });
 
-const bareException = ({ type = '', mechanism, stacktrace }: Exception): Exception => ({
+const bareException = ({ type = '', value, mechanism, stacktrace }: Exception): Exception => ({
   type: ERROR_CLASS.test(type) ? type : 'Error',
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-  stacktrace: stacktrace && { frames: stacktrace.frames?.filter(isCode).map(bareFrame) },
+  stacktrace: stacktrace && {
+    frames: stacktrace.frames?.filter((frame) => isCode(frame, value)).map(bareFrame),
+  },
 });
 
 /**

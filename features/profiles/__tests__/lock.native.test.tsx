@@ -7,6 +7,7 @@ import { hashPin, newProfile } from '@/core/profiles';
 import { put } from '@/core/records';
 import { renderApp } from '@/dev/testing/__tests__/render-app';
 import { newId } from '@/services/ids';
+import { showToast, toasts } from '@/services/toasts';
 
 const lockedProfile = (name: string, pin: string) => ({
   ...newProfile({ id: newId(), name, birthYear: null, unitSystem: 'metric', createdAt: 2 }),
@@ -54,7 +55,10 @@ test("a reminder's link switches behind the PIN, which a suspended app asks for 
   await enterPin('2468');
   await screen.findByLabelText(todayOf('Sam'));
 
+  showToast({ text: 'Event deleted', action: { label: 'Undo', onPress: () => {} } });
   act(() => router.navigate({ pathname: '/', params: { profile: kim.id } }));
+  await screen.findByRole('heading', { name: 'Kim' });
+  expect(toasts.getState().toast).toBeNull();
   await enterPin('1357');
   expect(await screen.findByLabelText(todayOf('Kim'))).toBeVisible();
 });
