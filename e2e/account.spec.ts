@@ -181,7 +181,7 @@ test('a refused change shows its reason, and is retried or discarded', async ({ 
   await button(page, /2 changes were not accepted/).press('Enter');
 
   const refused = (amount) => page.getByRole('group', { name: `Water: ${amount} ml` });
-  await expect(refused(250)).toContainText('The server did not accept its value. Too big');
+  await expect(refused(250)).toContainText('The server did not accept its value. It is too large');
   await expectAccessible(page);
 
   await page.unroute(SYNC);

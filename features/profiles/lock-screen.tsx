@@ -40,7 +40,7 @@ export function LockScreen({ profile }: { profile: Profile }) {
       <HeroCard style={styles.card}>
         <Column gap="xs" style={styles.who}>
           <Avatar name={profile.name} size={72} />
-          <Heading level={1} variant="hero" centered numberOfLines={2}>
+          <Heading level={1} variant="title" centered>
             {profile.name}
           </Heading>
           <Text tone="supporting" centered>

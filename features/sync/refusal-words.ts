@@ -47,11 +47,17 @@ export function changeWords(change: Change, known: Known, today: LocalDate) {
 const fieldWords = (field: string) =>
   field.replace(/\..*/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
+/** A field's fault is one of the app's own rules, or the validator's wording, which is for programmers. */
+function faultWords(message: string): string {
+  const rules: Record<string, string> = i18n.t('common.validation', { returnObjects: true });
+  if (message.startsWith('Too big')) return i18n.t('sync.faults.tooBig');
+  if (message.startsWith('Too small')) return i18n.t('sync.faults.tooSmall');
+  return rules[message] ?? i18n.t('sync.faults.unreadable');
+}
+
 export function reasonWords({ code, field, message }: Refusal): string {
   if (code !== 'invalid') return i18n.t(`sync.reasons.${code}`);
-  const rules: Record<string, string> = i18n.t('common.validation', { returnObjects: true });
-  const why = rules[message] ?? message;
   return field
-    ? i18n.t('sync.reasons.invalidField', { field: fieldWords(field), why })
-    : i18n.t('sync.reasons.invalid', { why });
+    ? i18n.t('sync.reasons.invalidField', { field: fieldWords(field), why: faultWords(message) })
+    : i18n.t('sync.reasons.invalid', { why: message });
 }

@@ -42,7 +42,7 @@ export const settings = {
     text_one:
       'Your journal, passkeys and connections go from the server and this device at once, and from your other devices when they next connect. This cannot be undone.',
     text_other:
-      'All {{count}} profiles, your passkeys and connections go from the server and this device at once, and from your other devices when they next connect. This cannot be undone.',
+      'Your {{count}} profiles, passkeys and connections go from the server and this device at once, and from your other devices when they next connect. This cannot be undone.',
     subscription: 'This does not cancel Premium. Cancel it in the store where you subscribed.',
     confirm: 'Delete my account',
   },

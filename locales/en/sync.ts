@@ -58,6 +58,11 @@ export const sync = {
     parent_missing: 'Its metric, habit or profile was deleted, or has not reached the server.',
     moved: 'It cannot move to another month or profile. Discard this and add it again.',
   },
+  faults: {
+    tooBig: 'It is too large or too long.',
+    tooSmall: 'It is too small or too short.',
+    unreadable: 'It is missing or cannot be read.',
+  },
   retry_one: 'Try again',
   retry_other: 'Try all again',
   discard_one: 'Discard',

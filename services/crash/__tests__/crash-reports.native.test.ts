@@ -1,7 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
-import * as Sentry from '@sentry/react-native';
+import type * as SentryLibrary from '@sentry/react-native';
 
 import { reportCrash, startCrashReports } from '@/services/crash';
+
+// Importing the library starts an interval that nothing stops, which would keep Jest running.
+jest.useFakeTimers();
+const Sentry = jest.requireActual<typeof SentryLibrary>('@sentry/react-native');
+jest.useRealTimers();
 
 const PRIVATE = ['Alexandra', '72.4 kg', 'migraine', 'alex@example.com', 'secret-token'];
 const everything = PRIVATE.join(' ');
