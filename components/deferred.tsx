@@ -48,5 +48,4 @@ export async function preloadDeferred(): Promise<void> {
     await load().catch(() => undefined);
     await new Promise((resume) => setTimeout(resume, PAUSE_MS));
   }
-  performance.mark('sprigday:preloaded');
 }

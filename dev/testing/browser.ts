@@ -50,9 +50,5 @@ export async function startSignedIn(
 
 /** Waits until the app has fetched the code that it loads after its first screen. */
 export async function waitUntilPreloaded(page: Page): Promise<void> {
-  await page.waitForFunction(
-    () => performance.getEntriesByName('sprigday:preloaded').length > 0,
-    null,
-    { timeout: 60_000, polling: 100 },
-  );
+  await page.locator('html[data-preloaded]').waitFor({ timeout: 60_000 });
 }

@@ -9,4 +9,5 @@ export async function preloadScreens(): Promise<void> {
   // A module runs when it is first used, and only then declares what it defers.
   for (const files of entryFiles) files.keys().forEach((file) => Object.values(files(file)));
   await preloadDeferred();
+  document.documentElement.dataset.preloaded = 'true';
 }

@@ -12,8 +12,6 @@ export async function protect(app: App, settings: Settings): Promise<void> {
   const sentry = settings.EXPO_PUBLIC_SENTRY_DSN;
   await app.register(helmet, {
     hsts: settings.PUBLIC_URL.startsWith('https:') && { maxAge: YEAR_S },
-    // A provider's consent page opens in a window that reports back to the app.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

@@ -51,8 +51,12 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `sprigday://${path}`,
 }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+  getPresentedNotificationsAsync: async () => [],
+  setNotificationHandler() {},
   getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 jest.mock('react-native-snackbar', () => ({ Snackbar: { show: jest.fn(), dismiss: jest.fn() } }));
 jest.mock('expo-crypto', () => {
@@ -70,3 +74,11 @@ jest.mock('expo-secure-store', () => {
 
 // The presets have no XMLHttpRequest, so calls leave through the Node build of axios.
 jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
+
+// Cached replies expire after minutes, which would keep a finished test run alive.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
+  setInterval: (run, ms) => setInterval(run, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
