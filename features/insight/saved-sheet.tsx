@@ -61,8 +61,6 @@ export function SavedSheet({ series, chosen, range, onOpen, onClose }: Props) {
               <OptionCard
                 title={nameOf(members)}
                 note={t(`insight.range.long.${comparison.range}`)}
-                icon={members[0]?.icon ?? 'bookmark'}
-                hue={members[0]?.hue}
                 recommended={comparison.id === currentId}
                 disabled={members.length === 0}
                 onPress={open}

@@ -1,6 +1,8 @@
-import { expect, test } from '@jest/globals';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+// Compiled here, where no query's time limit is running.
+import '@/components/chart/charts';
 import { localDateOf } from '@/core/dates';
 import { renderApp } from '@/dev/testing/__tests__/render-app';
 import { loggedDays } from '@/dev/testing/records';
@@ -15,6 +17,10 @@ test('a link opens an overlay, which a finger and a screen reader can scrub', as
     ],
   });
   const chart = await screen.findByRole('img', { name: /Sleep: 28 days.*Mood: 2 days/ });
+  await screen.findByText(/Log two things for 21 days/);
+
+  // The chart library starts timers that it never cancels, and they would outlive the test.
+  jest.useFakeTimers();
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 288 } } });
   expect(screen.getByTestId('chart-lines', { includeHiddenElements: true })).toBeTruthy();
 
@@ -32,4 +38,7 @@ test('a link opens an overlay, which a finger and a screen reader can scrub', as
     slider.props.onResponderTerminationRequest({ nativeEvent: { pageX, pageY } });
   expect(yieldsAt(65, 310)).toBe(false);
   expect(yieldsAt(338, 200)).toBe(true);
+
+  act(() => jest.advanceTimersByTime(1000));
+  jest.useRealTimers();
 });
