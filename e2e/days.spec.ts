@@ -1,3 +1,5 @@
+import { unzipTexts } from '@/dev/testing/unzip';
+
 import { expect, openAs, returnToApp, test as base } from './fixtures';
 import { choose, expectValue, metricCard, press } from './today-steps';
 
@@ -47,6 +49,14 @@ test('an entry stays on the local date of its logging, wherever it is read', asy
   await berlin.goto('/insight?series=metric:mood');
   await expect(berlin.getByRole('img', { name: /Mood: 1 day/ })).toBeVisible();
   await expect(berlin.getByRole('slider')).toHaveAttribute('aria-valuetext', /10 Jun.*4/);
+
+  const zip = await user.api.post('/export', {}, { responseType: 'arraybuffer' });
+  const [, csv] = Object.entries(unzipTexts(zip.data)).find(([path]) =>
+    path.endsWith('entries.csv'),
+  );
+  expect(csv.split('\n').filter((line) => line.includes('Mood'))).toEqual([
+    expect.stringContaining('2026-06-10,'),
+  ]);
 });
 
 test('a device left open overnight logs on the new day, beside another', async ({

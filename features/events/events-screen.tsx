@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddButton } from '@/components/add-button';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/notice';
@@ -25,15 +26,7 @@ export function EventsScreen() {
   return (
     <Screen
       title={t('events.title')}
-      actions={
-        <Button
-          compact
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('events.add')}
-          onPress={addEvent}
-        />
-      }
+      actions={<AddButton label={t('events.add')} onPress={addEvent} />}
     >
       {events.length === 0 && (
         <EmptyState

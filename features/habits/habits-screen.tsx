@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
@@ -48,15 +48,7 @@ export function HabitsScreen() {
   return (
     <Screen
       title={t('habits.title')}
-      actions={
-        <Button
-          compact
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('habits.add')}
-          onPress={addHabit}
-        />
-      }
+      actions={<AddButton label={t('habits.add')} onPress={addHabit} />}
     >
       {current.length === 0 && (
         <EmptyState

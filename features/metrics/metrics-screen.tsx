@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton } from '@/components/button';
+import { AddButton } from '@/components/add-button';
+import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { SwitchRow } from '@/components/list-row';
@@ -71,15 +72,7 @@ export function MetricsScreen() {
   return (
     <Screen
       title={t('metrics.list.title')}
-      actions={
-        <Button
-          compact
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('metrics.list.add')}
-          onPress={addMetric}
-        />
-      }
+      actions={<AddButton label={t('metrics.list.add')} onPress={addMetric} />}
     >
       <Text tone="supporting">{t('metrics.list.text')}</Text>
       <Card title={t('metrics.list.own')}>
