@@ -1,8 +1,9 @@
 import { addDays } from '@/core/dates';
 import { loggedReading } from '@/dev/testing/measurements';
-import { loggedEvent } from '@/dev/testing/records';
+import { loggedDays, loggedEvent } from '@/dev/testing/records';
 
 import { expect, expectAccessible, goOffline, openAs, test, today } from './fixtures';
+import { chooseCsv } from './import-steps';
 
 const TODAY = '2026-06-28';
 const ago = (days) => addDays(TODAY, -days);
@@ -30,6 +31,49 @@ const expectStored = (user, readings) =>
         .sort(),
     )
     .toEqual(readings.map(([type, days, ...amount]) => [type, ago(days), ...amount]).sort());
+
+test('a history is imported, added to, given a goal and laid over sleep', async ({
+  page,
+  user,
+}) => {
+  const days = Array.from({ length: 100 }, (_, index) => index + 1);
+  await user.seed(loggedDays(user.profileId, 'sleep', TODAY, [420, 450, 480, 450, 420, 465, 435]));
+  await openWith(page, user, []);
+
+  await button(page, /^Import your history/).click();
+  const rows = days.map((day) => `${ago(day)},${(80 + day / 10).toFixed(1)}`);
+  await chooseCsv(page, ['Date,Weight (kg)', ...rows].join('\n'));
+  await button(page, 'Import 100 readings').click();
+  await button(page, 'Open Body').click();
+
+  await button(page, 'Add weight').click();
+  await button(page, 'Decrease Weight').click();
+  await button(page, 'Save').click();
+  // On a steady fall, the trend runs nine days behind the readings.
+  await expect(shown(page, 'trend')).toHaveText('80.9 kg');
+  await expect(page.getByText('−0.7 kg a week')).toBeVisible();
+
+  await button(page, 'Set a goal').click();
+  await page.getByLabel('Target (kg)').fill('85');
+  await button(page, 'Save goal').click();
+  await expect(page.getByText('To lose, choose a target below 80.9 kg.')).toBeVisible();
+  await page.getByLabel('Target (kg)').fill('76');
+  await page.getByLabel('Starting from (kg)').fill('90');
+  await button(page, 'Save goal').click();
+  await expect(page.getByText('4.9 kg to go. At this rate, around 16 Aug 2026.')).toBeVisible();
+  await expect(page.getByLabel('Progress to the goal')).toHaveAttribute('aria-valuenow', '65');
+
+  await button(page, /^Weight history/).click();
+  await expect(page.getByRole('group', { name: 'Highest, 90 kg, 20 Mar' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '30 days, −3 kg, since 29 May' })).toBeVisible();
+  await button(page, /^Compare in Insight/).click();
+  await button(page, 'Choose what to compare').click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Sleep' }).click();
+  await button(page, 'Done').click();
+  await expect(
+    page.getByRole('img', { name: /Weight: 28 days, from 80 kg to 82.7 kg.*Sleep: 7 days/ }),
+  ).toBeVisible();
+});
 
 test("today's weight takes three taps offline, and a check-in saves only what was touched", async ({
   page,
@@ -143,10 +187,12 @@ test('a slip is questioned, and a reading can be moved, deleted and brought back
 });
 
 test('the tab finds readings from years ago and agrees with the detail', async ({ page, user }) => {
-  await user.seed([loggedEvent(user.profileId, 'illness', { from: ago(799), to: ago(798) })]);
+  await user.seed([
+    loggedEvent(user.profileId, 'illness', { from: ago(799), to: ago(798) }),
+    loggedReading(user.profileId, 'weight', ago(807), 100, 'kg', { source: 'strength_logger' }),
+  ]);
   await openWith(page, user, [
     ['height', 3000, 180, 'cm'],
-    ['weight', 807, 100, 'kg'],
     ['weight', 800, 97, 'kg'],
     ['weight', 799, 90.7, 'kg'],
   ]);
@@ -163,6 +209,9 @@ test('the tab finds readings from years ago and agrees with the detail', async (
   ).toBeVisible();
   await page.getByRole('switch', { name: 'Include sick days' }).click();
   await expect(shown(page, 'trend')).toHaveText('97.7 kg');
+  await button(page, /Synced 100 kg/).click();
+  await expect(page.getByText('This reading cannot be changed here')).toBeVisible();
+  await button(page, 'Close').click();
   await button(page, 'Back').click();
   await expect(shown(page, 'trend')).toHaveText('97.7 kg');
 });

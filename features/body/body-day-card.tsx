@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
+import { deferred } from '@/components/deferred';
 import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
@@ -13,8 +14,9 @@ import type { LocalDate } from '@/core/dates';
 import { useRecords } from '@/hooks/use-records';
 
 import { amountText } from './body-text';
-import { DeferredReadingSheet } from './deferred-views';
 import { useWeightType } from './use-body-types';
+
+const ReadingSheet = deferred(async () => (await import('./views')).ReadingSheet);
 
 /** A day's weight on Today. */
 export function BodyDayCard({ date }: { date: LocalDate }) {
@@ -57,7 +59,7 @@ export function BodyDayCard({ date }: { date: LocalDate }) {
           />
         )}
       </Row>
-      {adding && <DeferredReadingSheet type={type} date={date} onClose={() => setAdding(false)} />}
+      {adding && <ReadingSheet type={type} date={date} onClose={() => setAdding(false)} />}
     </Card>
   );
 }
