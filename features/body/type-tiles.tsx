@@ -22,10 +22,10 @@ const PADDING = 14;
 const ONE_COLUMN_FONT_SCALE = 1.4;
 
 const useStyles = themedStyles((theme) => ({
-  grid: { gap: GAP },
-  row: { flexDirection: 'row', gap: GAP },
-  cell: { flex: 1, padding: PADDING },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tile: {
+    flexGrow: 1,
+    padding: PADDING,
     gap: SPACE.xxs,
     borderRadius: RADIUS.card,
     backgroundColor: theme.panel,
@@ -34,7 +34,7 @@ const useStyles = themedStyles((theme) => ({
   foot: { marginTop: 'auto' },
 }));
 
-function TypeTile({ type, history, lineWidth }: TypeOverview & { lineWidth: number }) {
+function TypeTile({ type, history, width }: TypeOverview & { width: number }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
@@ -43,7 +43,10 @@ function TypeTile({ type, history, lineWidth }: TypeOverview & { lineWidth: numb
   const change = changeBetween(points[0], points.at(-1));
 
   return (
-    <Tappable onPress={() => router.push(`/body/${type.id}`)} style={[styles.cell, styles.tile]}>
+    <Tappable
+      onPress={() => router.push(`/body/${type.id}`)}
+      style={[styles.tile, { flexBasis: width - PADDING, maxWidth: width }]}
+    >
       <Row spread>
         <Text variant="label" tone={type.hue}>
           {type.name}
@@ -52,7 +55,7 @@ function TypeTile({ type, history, lineWidth }: TypeOverview & { lineWidth: numb
       </Row>
       {latest && <Text variant="title">{amountText(type, latest)}</Text>}
       <Column gap="xxs" style={styles.foot}>
-        <GlanceLine points={points} hue={type.hue} width={lineWidth} height={32} />
+        <GlanceLine points={points} hue={type.hue} width={width - 2 * PADDING} height={32} />
         {change && <Text variant="label">{changeText(type, change.difference)}</Text>}
         <Text variant="small" tone="quiet">
           {change
@@ -69,16 +72,11 @@ function TypeTile({ type, history, lineWidth }: TypeOverview & { lineWidth: numb
 export function TypeTiles({ overviews }: { overviews: readonly TypeOverview[] }) {
   const styles = useStyles();
   const columns = useWindowDimensions().fontScale < ONE_COLUMN_FONT_SCALE ? 2 : 1;
-  const lineWidth = (useContentWidth() + GAP) / columns - GAP - 2 * PADDING;
+  const width = (useContentWidth() + GAP) / columns - GAP;
   return (
     <View style={styles.grid}>
-      {chunks(overviews, columns).map((row, index) => (
-        <View key={index} style={styles.row}>
-          {row.map((overview) => (
-            <TypeTile key={overview.type.id} {...overview} lineWidth={lineWidth} />
-          ))}
-          {row.length < columns && <View style={styles.cell} />}
-        </View>
+      {overviews.map((overview) => (
+        <TypeTile key={overview.type.id} {...overview} width={width} />
       ))}
     </View>
   );

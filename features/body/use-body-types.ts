@@ -18,7 +18,11 @@ export function useShownUnits(): [ShownUnits, (unit: Unit) => void] {
     percent: '%',
     ...chosen,
   };
-  return [units, (unit) => choose({ ...chosen, [dimensionOf(unit)]: unit })];
+  const chooseUnit = (unit: Unit) => {
+    const dimension = dimensionOf(unit);
+    choose({ ...chosen, [dimension]: unit });
+  };
+  return [units, chooseUnit];
 }
 
 export function useWeightType(): BodyType {

@@ -48,11 +48,11 @@ export function useDigestedReadings() {
   const pastCanWait = hasPast && (kept !== undefined || settlesWeightTrend(recent.rows));
 
   const due = opened || (!pastCanWait && recent.status === 'ready');
-  const past = useRecords('measurement', {
+  const { rows: pastRows, ...past } = useRecords('measurement', {
     ...ALL_TIME,
     to: due ? addDays(before, -1) : ALL_TIME.from,
   });
-  const fresh = due && past.status === 'ready' ? digestOf(past.rows, before, excluded) : undefined;
+  const fresh = due && past.status === 'ready' ? digestOf(pastRows, before, excluded) : undefined;
 
   useEffect(() => {
     // If it cannot be kept, the next opening makes it again.
