@@ -17,6 +17,7 @@ const REPEAT = { afterMs: 400, everyMs: 80 };
 const DIGIT_WIDTH_EM = 0.62;
 const MAX_FONT_SCALE = 1.4;
 const NARROW_BELOW = 360;
+const LONG_FIGURE = 5;
 
 interface StepButtonProps {
   label: string;
@@ -74,7 +75,7 @@ interface StepperProps {
 function largestFitting(figures: StepperProps['figures'], screenWidth: number): keyof typeof TYPE {
   const narrow = screenWidth < NARROW_BELOW;
   if (figures.length > 1) return narrow ? 'title' : 'page';
-  return figures.some(({ text }) => text.length > (narrow ? 4 : 5)) ? 'page' : 'figure';
+  return narrow || figures.some(({ text }) => text.length > LONG_FIGURE) ? 'page' : 'figure';
 }
 
 /** A number to nudge or to type. */

@@ -27,7 +27,14 @@ export const isBlank = (input: AmountInput): boolean =>
 
 /** What the field shows in a unit. */
 export function inputFigures(type: BodyType, input: AmountInput | null, unit: string): Figure[] {
-  if (input && 'value' in input) return figuresOf(type, input, unit);
+  if (input && 'value' in input) {
+    // Without thousands marks: deleting a digit of 1,250 would leave 1,25, which is a decimal.
+    const mark = numberText(10_000).replace(/\d/g, '');
+    return figuresOf(type, input, unit).map((figure) => ({
+      ...figure,
+      text: figure.text.replaceAll(mark, ''),
+    }));
+  }
   return figuresOf(type, { value: 0, unit }, unit).map((figure, index) => ({
     ...figure,
     text: input?.texts[index] ?? '',

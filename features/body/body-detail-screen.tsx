@@ -61,14 +61,17 @@ function TypeDetail({ type }: { type: BodyType }) {
       fixed
       title={type.name}
       actions={
-        <>
-          {type.custom && read.status === 'ready' && (
+        type.custom ? (
+          <>
             <IconButton
               icon="create-outline"
               label={t('body.custom.edit')}
+              disabled={read.status !== 'ready'}
               onPress={() => open('customType')}
             />
-          )}
+            <IconButton icon="add" label={t('body.addReading')} onPress={add} />
+          </>
+        ) : (
           <Button
             compact
             icon="add"
@@ -76,7 +79,7 @@ function TypeDetail({ type }: { type: BodyType }) {
             aria-label={t('body.addReading')}
             onPress={add}
           />
-        </>
+        )
       }
     >
       {history.readings.length > 0 ? (

@@ -51,7 +51,7 @@ export function TrendFigure({ type, trend, weeklyRate }: Props) {
           />
         )}
       </Row>
-      {rate === null && (
+      {rate === null && type.id === 'weight' && (
         <Text variant="note" tone="supporting">
           {t('body.noRate', RATE_RULE)}
         </Text>
