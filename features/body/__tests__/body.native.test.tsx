@@ -1,11 +1,14 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, localDateOf } from '@/core/dates';
 import { renderApp } from '@/dev/testing/__tests__/render-app';
 import { loggedReading } from '@/dev/testing/measurements';
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 test('a weight in kilograms is stepped in stones and pounds, and saved as shown', async () => {
   const yesterday = addDays(localDateOf(Date.now()), -1);
