@@ -8,7 +8,6 @@ import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { changeBetween, glanceAt, pointsOf } from '@/core/body';
-import { chunks } from '@/core/collections';
 import { themedStyles } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { dayText } from '@/services/format';
