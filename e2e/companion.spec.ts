@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { addDays } from '@/core/dates';
 import { put } from '@/core/records';
 import { STAND_IN_REPLY } from '@/dev/ai';
+import { waitUntilPreloaded } from '@/dev/testing/browser';
 import { allowCompanion, heldReply, intervalRun, pdfOf } from '@/dev/testing/companion';
 import { loggedDays } from '@/dev/testing/records';
 import { testProfile } from '@/dev/testing/test-backend';
@@ -113,6 +114,7 @@ test('a linked workout is disclosed and answered with its card, and an invented 
   await allowCompanion(backend, user);
   await openAs(page, user, `/companion?workoutId=${old.id}&date=${old.date}`);
   await expect(page.getByText('That workout is older than 90 days')).toBeVisible();
+  await waitUntilPreloaded(page);
 
   await button(page, 'Link a workout').click();
   await page.getByTestId('workout-row').click();
