@@ -26,18 +26,19 @@ export async function goOffline(page) {
 export const returnToApp = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-export async function expectAccessible(page) {
+export async function accessibilityFaults(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
     );
-  expect(serious).toEqual([]);
 }
+
+export const expectAccessible = async (page) => expect(await accessibilityFaults(page)).toEqual([]);
 
 export const test = base.extend({
   /** The real server and the stand-ins, in this worker's process and on its own database. */
