@@ -16,7 +16,7 @@ import { useRecords } from '@/hooks/use-records';
 
 import { idsOf } from './chosen-series';
 import { EmptyPeriod } from './empty-period';
-import { bandOf, linesOf } from './insight-lines';
+import { bandOf, linesOf, type LineOptions } from './insight-lines';
 import { isLoggedIn, type Period } from './period';
 import { PeriodButton } from './period-button';
 import { SeriesChips } from './series-chips';
@@ -52,9 +52,27 @@ interface Props {
   onChange: ChangeView;
 }
 
-function Overlay({ view, period, chosen, onChange }: Props) {
+/** Takes only what is drawn, so that no other change to the view draws it again. */
+function SeriesChart({
+  chosen,
+  period,
+  averaged,
+  shiftedId,
+}: Pick<Props, 'chosen' | 'period'> & LineOptions) {
   const { t } = useTranslation();
   const events = useRecords('event').rows;
+  return (
+    <TimeChart
+      span={period.span}
+      lines={linesOf(chosen, period, { averaged, shiftedId })}
+      bands={events.map(bandOf)}
+      dayAction={{ label: t('insight.day.open'), onPress: openDay }}
+    />
+  );
+}
+
+function Overlay({ view, period, chosen, onChange }: Props) {
+  const { t } = useTranslation();
   const { range, shiftedId, includeSickDays } = view;
   const shifted = chosen.find(({ id }) => id === shiftedId);
   const averaged = view.averaged.includes(range);
@@ -62,12 +80,7 @@ function Overlay({ view, period, chosen, onChange }: Props) {
 
   return (
     <>
-      <TimeChart
-        span={period.span}
-        lines={linesOf(chosen, period, { averaged, shiftedId })}
-        bands={events.map(bandOf)}
-        dayAction={{ label: t('insight.day.open'), onPress: openDay }}
-      />
+      <SeriesChart chosen={chosen} period={period} averaged={averaged} shiftedId={shiftedId} />
       <Row wrap>
         <Option
           label={t('insight.options.average')}

@@ -31,7 +31,7 @@ export const quantityOf = ({ name, hue, kind, bounds, format, formatTick }: Seri
 export const dayValueText = ({ kind, format }: Series, value: number): string =>
   kind === 'check' ? i18n.t(value > 0 ? 'insight.day.done' : 'insight.day.missed') : format(value);
 
-interface LineOptions {
+export interface LineOptions {
   averaged: boolean;
   shiftedId: string | null;
 }

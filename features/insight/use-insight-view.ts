@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { LocalDate } from '@/core/dates';
 import { MAX_COMPARED, type Range } from '@/core/trends';
@@ -44,10 +44,17 @@ function useLinkedSeries(change: ChangeView) {
   }, [linked, change]);
 }
 
+/** Storage hands back a copy of the ids, which must not count as a change and redraw the chart. */
+function useSameIds(ids: readonly string[]): readonly string[] {
+  const text = ids.join();
+  return useMemo(() => text.split(',').filter(Boolean), [text]);
+}
+
 export function useInsightView(): [InsightView, ChangeView] {
   const [remembered, remember] = usePreference('insight', FIRST_VISIT);
   const [passing, setPassing] = useState(LAUNCH);
-  const view = { ...remembered, ...passing };
+  const chosenIds = useSameIds(remembered.seriesIds);
+  const view = { ...remembered, ...passing, seriesIds: chosenIds };
 
   const change: ChangeView = (changed) => {
     const { seriesIds, range, averaged, ...rest } = { ...view, ...changed };
