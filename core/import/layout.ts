@@ -2,7 +2,7 @@ import { INCHES_PER_FOOT, LB_PER_STONE } from '@/core/units';
 
 import type { RawTable } from './find-tables';
 import { readHeader } from './headers';
-import { isPlaceholder, parseQuantity } from './quantities';
+import { isPlaceholder, parseQuantity, parseQuantityIn } from './quantities';
 import { parseStamp, parseTime } from './stamps';
 import { hasRole, type Role } from './vocabulary';
 
@@ -83,15 +83,16 @@ export function layoutOf(table: RawTable): Layout {
     take('person') ?? take('id', ({ sample }) => isOneDay || new Set(sample).size < sample.length);
   const units = takeAll((column) => hasRole(column.name, 'unit') && holdsWords(column));
 
-  const numeric = takeAll(
-    (column) =>
+  const numeric = takeAll((column) => {
+    const { unit, subject } = readHeader(column.name);
+    const isNumber = (cell: string) => parseQuantityIn(unit, cell);
+    return (
       // A second date, such as "28 May", is not 28 of something.
       !hasRole(column.name, 'plainDate') &&
-      column.sample.some(parseQuantity) &&
-      (mostly(column, parseQuantity) ||
-        column === lone ||
-        readHeader(column.name).subject !== null),
-  );
+      column.sample.some(isNumber) &&
+      (mostly(column, isNumber) || column === lone || subject !== null)
+    );
+  });
 
   function majorUnit({ name, index }: Candidate): string | undefined {
     const { unit } = readHeader(name);

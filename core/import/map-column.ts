@@ -13,6 +13,7 @@ import {
   type Setting,
   type SettingKind,
 } from './settings';
+import { stonePointDecision } from './stones';
 import { isSleepStage, suggestTarget } from './suggest';
 import { builtInKeyIn, likelyUnits, scaleOf } from './target-rules';
 import {
@@ -38,6 +39,8 @@ export interface Mapping {
   mark: string | null;
   /** The unit of the cells that have none of their own. */
   unit: string | null;
+  /** Its 12.4 means 12 st 4 lb. */
+  pointSetsOffPounds?: boolean;
   glassMl: number | null;
   /** The scale that the file rates on. */
   scale: Scale | null;
@@ -174,5 +177,6 @@ export function mapColumn(column: ColumnFacts, surroundings: Surroundings): Mapp
     unit === 'glass' || column.numbers.some(({ quantity }) => quantity.unit === 'glass');
   const countsGlasses = factorBetween('glass', likelyUnits(target)[0] ?? '') === 1;
   const size = hasGlasses && !countsGlasses && ask('glassSize', { options: GLASS_SIZES_ML });
-  return { ...mapping, mark, unit, glassMl: size ? Number(size) : null };
+  const pointSetsOffPounds = ask('stonePoint', stonePointDecision(column, unit)) === 'pounds';
+  return { ...mapping, mark, unit, pointSetsOffPounds, glassMl: size ? Number(size) : null };
 }

@@ -18,6 +18,7 @@ import type { DecimalMark } from './quantities';
 import { readCsv, type CsvFile } from './read-csv';
 import { combineDays, readColumn, type Reading } from './readings';
 import { choiceKey, decide, questionsAmong, type Choices, type Setting } from './settings';
+import { withoutStrays } from './strays';
 import { suggestNewTarget } from './suggest';
 import { including, LEAVE_OUT, type Destination, type NewTarget, type Target } from './targets';
 import { between, finish, inTurn, type Work } from './work';
@@ -100,12 +101,15 @@ function* readColumns(
     const read = yield* between(
       0,
       0.7,
-      inTurn(group, (each) => readColumn(each, moments, skips)),
+      inTurn(group, function* (each) {
+        return withoutStrays(each, yield* readColumn(each, moments, skips), choices, skips);
+      }),
     );
-    const combined = yield* between(0.7, 1, combineDays(group, read.flat(), choices, skips));
+    const all = read.flatMap((each) => each.readings);
+    const combined = yield* between(0.7, 1, combineDays(group, all, choices, skips));
     group.forEach((mapping, index) => {
       const { column, choice, target, settings } = mapping;
-      const own = read[index] ?? [];
+      const own = read[index]?.readings ?? [];
       const reading = own.find(({ value }) => value !== 0) ?? own[0];
       const cell = reading
         ? column.cells.find(({ row }) => row.number === reading.row)
@@ -116,7 +120,7 @@ function* readColumns(
         choice,
         target,
         suitedNewTarget: suggestNewTarget(column),
-        settings: combined.setting ? [...settings, combined.setting] : settings,
+        settings: [...settings, read[index]?.setting, combined.setting].flatMap((one) => one ?? []),
         count: target ? own.length : column.numbers.length,
         example: { text: excerpt(cell?.text ?? '0'), reading },
       });

@@ -39,6 +39,8 @@ export type SkipReason =
   | 'notMeasured'
   | 'wrongUnit'
   | 'outOfRange'
+  | 'oneOrTenPounds'
+  | 'stray'
   | 'repeated'
   | 'damaged'
   | 'outranked';

@@ -29,10 +29,21 @@ const EXPONENT = new RegExp(`^[-+]?${DECIMAL}e[-+]?\\d{1,2}$`);
 const OUT_OF = new RegExp(`^(${DECIMAL}) ?(?:/|of|out of) ?(5|7|10|100)$`);
 const CLOCK = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?(?: ?(h|hrs))?$/;
 
+const FRACTION = /(\d) ?([¼½¾]| 1\/[24]| 3\/4)(?!\d)/;
+const FRACTION_DIGITS: Record<string, number> = {
+  '¼': 25,
+  '½': 5,
+  '¾': 75,
+  '1/4': 25,
+  '1/2': 5,
+  '3/4': 75,
+};
+const STONES_THEN_POUNDS = new RegExp(`^(\\d\\d?)[-: ](${DECIMAL})$`);
+
 const compound = (unit: string, parts: number, major: string, minor: string) => ({
   unit,
   parts,
-  pattern: new RegExp(`^(\\d+) ?(?:${major}),? ?(${DECIMAL}) ?(?:${minor})?$`),
+  pattern: new RegExp(`^(\\d+) ?(?:${major})[.,]? ?(${DECIMAL}) ?(?:${minor})?\\.?$`),
 });
 const COMPOUNDS = [
   compound('st', LB_PER_STONE, 'st|stones?', 'lbs?|pounds?'),
@@ -44,6 +55,12 @@ const COMPOUNDS = [
 export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell);
 
 const decimal = (text = '') => Number(text.replace(',', '.'));
+
+const withoutFraction = (cell: string) =>
+  cell.replace(
+    FRACTION,
+    (_all, digit: string, part: string) => `${digit}.${FRACTION_DIGITS[part.trim()]}`,
+  );
 
 function readDigits(digits: string, unit: string | null): Quantity | null {
   const marks = (digits.match(/[.,]/g) ?? []) as DecimalMark[];
@@ -75,7 +92,7 @@ function readCompound(text: string): Quantity | null {
 export function parseQuantity(cell: string): Quantity | null {
   if (cell.length > LONGEST_QUANTITY) return null;
   if (/^\d+$/.test(cell)) return { value: Number(cell), unit: null };
-  const text = plainText(cell);
+  const text = plainText(withoutFraction(cell));
 
   const [, digits, suffix] = NUMBER_AND_UNIT.exec(text) ?? [];
   if (digits) {
@@ -89,6 +106,10 @@ export function parseQuantity(cell: string): Quantity | null {
   const answer = YES_NO.get(text);
   return answer === undefined ? readCompound(text) : { value: answer, unit: null, form: 'yesNo' };
 }
+
+/** The same, in a column whose name gives a unit. Under stones, 12:4, 12-4 and 12 4 are 12 st 4 lb. */
+export const parseQuantityIn = (unit: string | null, cell: string): Quantity | null =>
+  parseQuantity(unit === 'st' ? cell.replace(STONES_THEN_POUNDS, '$1 st $2') : cell);
 
 export const valueWith = (quantity: Quantity, mark: string | null): number =>
   quantity.mark === mark ? quantity.value : (quantity.asThousands ?? quantity.value);

@@ -2,7 +2,7 @@ import type { RawTable } from './find-tables';
 import { readHeader, type Header } from './headers';
 import type { Layout, ValuePlace } from './layout';
 import { excerpt, MAX_COLUMNS } from './problems';
-import { isPlaceholder, parseQuantity, type Quantity } from './quantities';
+import { isPlaceholder, parseQuantityIn, type Quantity } from './quantities';
 import type { CsvRow } from './split-rows';
 import { parseStamp, parseTime, type Stamp } from './stamps';
 import { plainText } from './words';
@@ -119,7 +119,8 @@ export function* readTable(
       const text = valueText(raw, place);
       if (!text) continue;
       file.budget.values--;
-      columnFor(raw, place).cells.push({ row, text, quantity: parseQuantity(text) });
+      const column = columnFor(raw, place);
+      column.cells.push({ row, text, quantity: parseQuantityIn(column.header.unit, text) });
     }
   });
 

@@ -9,6 +9,7 @@ import { valueWith, type Quantity } from './quantities';
 import type { TableRow } from './read-table';
 import { decide, type Choices, type Setting } from './settings';
 import type { Moment } from './stamps';
+import { stonesAndPoundsReader } from './stones';
 import { builtInKeyIn, converterFor, isPossible, scaleOf, zeroMeansMissing } from './target-rules';
 import type { Target } from './targets';
 import { forEach, type Work } from './work';
@@ -81,14 +82,17 @@ export function* readColumn(
     value === 0 && zeroMeansMissing(target) ? 'notMeasured' : { value, unit: '' };
   const read = open.length > 0 ? asWritten : cellReader(target, mapping);
   const isSleep = open.length === 0 && builtInKeyIn(target) === 'sleep';
+  const stonesIn = mapping.pointSetsOffPounds ? stonesAndPoundsReader(column, mapping.unit) : null;
   const name = column.header.text;
   const readings: Reading[] = [];
 
-  yield* forEach(column.cells, ({ row, text, quantity }) => {
+  yield* forEach(column.cells, (cell) => {
+    const { row, text, quantity } = cell;
     const moment = moments.get(row);
     if (!moment) return;
     if (!quantity) return skips.add('notANumber', row.number, text, name);
-    const value = valueWith(quantity, mark);
+    const value = stonesIn?.(cell) ?? valueWith(quantity, mark);
+    if (typeof value === 'string') return skips.add(value, row.number, text, name);
     const amount = read(quantity, value);
     if (typeof amount === 'string') return skips.add(amount, row.number, text, name);
     const { time, written } = moment;

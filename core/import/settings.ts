@@ -6,9 +6,11 @@ export type SettingKind =
   | 'hrvMethod'
   | 'yesOrCount'
   | 'unit'
+  | 'stonePoint'
   | 'glassSize'
   | 'scale'
   | 'direction'
+  | 'strays'
   | 'repeats'
   | 'columns';
 

@@ -42,12 +42,19 @@ const MONTHS = [
 ];
 
 const LONGEST_STAMP = 64;
-const CLOCK = String.raw`(\d{1,2})(?::(\d\d)(?::(\d\d)(?:[.,]\d+)?)?|(?= ?[ap]\.?m)) ?(?:([ap])\.? ?m\.?)?`;
+const CLOCK = String.raw`(\d{1,2})(?::(\d\d)(?::(\d\d)(?:[.,]\d+)?)?|(?= ?[ap]\.?m)) ?(?:([ap])\.? ?m\.?|uhr)?`;
 const TIME = new RegExp(`^${CLOCK}$`);
 const TIME_AT_END = new RegExp(
   String.raw`(?:,? (?:at )?|t)${CLOCK} ?(z|utc|gmt)? ?([+-]\d\d(?::?\d\d)?)?$`,
 );
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+/** In English, German, French and Spanish. */
+const WEEKDAYS = [
+  '(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*',
+  'mo|di|mi|do|fr|sa|so|(?:diens|donners|frei|sams|sonn)tag|mittwoch',
+  '(?:lun|mar|mer(?:cre)?|jeu|ven(?:dre)?|same?)(?:di)?|dim(?:anche)?',
+  'lunes|martes|mie(?:rcoles)?|jue(?:ves)?|vie(?:rnes)?|sab(?:ado)?|dom(?:ingo)?',
+];
+const WEEKDAY = new RegExp(String.raw`^(?:${WEEKDAYS.join('|')})\.?,? `);
 const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const NUMERIC = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
@@ -98,9 +105,11 @@ export function parseTime(cell: string): string | null {
 
 export function parseStamp(cell: string): Stamp | null {
   if (cell.length < 6 || cell.length > LONGEST_STAMP) return null;
-  const text = plainText(cell).replace(WEEKDAY, '');
+  const text = plainText(cell);
   const clock = TIME_AT_END.exec(text);
-  const day = parseDay(text.slice(0, clock?.index));
+  const date = text.slice(0, clock?.index);
+  // "Mar" is a Tuesday in French and Spanish, and a month in English.
+  const day = parseDay(date) ?? (WEEKDAY.test(date) && parseDay(date.replace(WEEKDAY, '')));
   const time = clock && clockTime(clock);
   if (!day || (clock && !time)) return null;
   return { day, time, utc: Boolean(clock?.[5] && !clock[6]) };

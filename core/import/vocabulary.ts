@@ -11,7 +11,8 @@ const setOf = (words: string) => new Set(words.split(' '));
 /** Words that do not change what a column holds. */
 const FILLER = setOf(
   'total daily day per of my average avg mean level rating value amount intake consumed count ' +
-    'number circumference size measurement duration am pm morning evening de',
+    'number circumference size measurement duration am pm morning evening actual scale de ' +
+    'morgens abends',
 );
 
 const LIMBS = {
@@ -34,7 +35,7 @@ const NAMES: Record<Subject, string> = {
   weight:
     'weight, body weight, bodyweight, body mass, wt, gewicht, korpergewicht, poids, peso, vikt, vekt, waga, paino',
   body_fat:
-    'body fat, bodyfat, bf, fat ratio, body fat ratio, korperfett, korperfettanteil, grasa corporal, gordura corporal, vetpercentage',
+    'body fat, bodyfat, bf, fat ratio, body fat ratio, korperfett, korperfettanteil, fettanteil, kfa, grasa corporal, gordura corporal, vetpercentage',
   fat: 'fat, fett, grasa, gordura, masse grasse',
   waist: 'waist, taillenumfang, tour taille, cintura',
   hips: 'hips, hip, hufte, huftumfang, hanches, tour hanches, cadera, quadril',
@@ -91,7 +92,8 @@ export const LIMB_WORDS = setOf(
 
 /** What a scale reports besides weight. */
 export const COMPOSITION_WORDS = setOf(
-  'mass muscle bone fat lean lbm hydration water protein muskelmasse knochenmasse fettmasse korperwasser',
+  'mass muscle bone fat lean lbm hydration water protein muskelmasse knochenmasse fettmasse korperwasser ' +
+    'muskeln muskelanteil wasser wasseranteil',
 );
 
 /** Marks a figure that was worked out or aimed for, not measured. */

@@ -1,4 +1,5 @@
 import { scaleNamed, type Setting } from '@/core/import';
+import { splitAmount, STONES_AND_POUNDS } from '@/core/units';
 import { dateText, numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
@@ -35,6 +36,10 @@ export function optionText({ kind, options, meanings }: Setting, option: string)
       return isLarger
         ? i18n.t('dataImport.thousands', { value: meaning })
         : i18n.t('dataImport.decimal', { value: numberText(Number(meaning)) });
+    }
+    case 'stonePoint': {
+      const [stones, pounds] = splitAmount(Number(meaning), STONES_AND_POUNDS);
+      return i18n.t('dataImport.stonesAndPounds', { stones, pounds: numberText(pounds) });
     }
     case 'glassSize':
       return labels[option] ?? i18n.t('common.withUnit', { value: option, unit: 'ml' });

@@ -118,6 +118,11 @@ export const dataImport = {
       question: 'What is the unit of {{columns}}?',
       why: 'The file does not make it clear. A typical value is {{example}}.',
     },
+    stonePoint: {
+      label: '{{example}} is read as',
+      question: 'How much is {{example}} in {{columns}}?',
+      why: 'What follows the point could be pounds, or a decimal part of a stone.',
+    },
     glassSize: {
       label: 'Size of a glass',
       question: 'How big is a glass in {{columns}}?',
@@ -132,6 +137,11 @@ export const dataImport = {
       label: 'A higher number means',
       question: 'What does a higher number in {{columns}} mean?',
       why: 'It rises with mood in this file, so higher may mean better.',
+    },
+    strays: {
+      label: 'Values far from the rest',
+      question: 'Leave out the odd values in {{columns}}?',
+      why: 'Some are far from the readings around them, such as {{example}}. They may be slips, in another unit or someone else’s.',
     },
     repeats: {
       label: 'Several values on one day',
@@ -156,6 +166,8 @@ export const dataImport = {
     reversed: 'Less of it',
     add: 'Add them up',
     last: 'Keep the last',
+    skip: 'Leave them out',
+    keep: 'Keep them',
     st: 'stone',
     in: 'inches',
     m: 'metres',
@@ -169,6 +181,7 @@ export const dataImport = {
   unnamed: 'No name',
   noUnit: 'No unit',
   scale: '{{min}} to {{max}}',
+  stonesAndPounds: '{{stones}} st {{pounds}} lb',
   thousands: 'Exactly {{value}}',
   decimal: 'About {{value}}',
   skipped: {
@@ -186,6 +199,8 @@ export const dataImport = {
       notMeasured: '0, which means not measured',
       wrongUnit: 'In a unit that does not fit',
       outOfRange: 'Outside the possible range',
+      oneOrTenPounds: '.1 could be 1 lb or 10 lb',
+      stray: 'Far from the readings around it',
       repeated: 'Repeated on the same day',
       damaged: 'Changed since it was exported',
       outranked: 'Another source counts for that day',

@@ -18,6 +18,14 @@ describe('units', () => {
   test.each([
     ['Weight', '13 st 7 lb', 'weight 13.5 st'],
     ['Stone;Pounds', '13;7', 'weight 13.5 st'],
+    ['Weight', '13 st. 7 lb.', 'weight 13.5 st'],
+    ['Weight', '13st 3½lb', 'weight 13.25 st'],
+    ['Weight (st:lb)', '13:07', 'weight 13.5 st'],
+    ['Weight (st lb)', '13 7', 'weight 13.5 st'],
+    ['Weight (st)', '13.25', 'weight 13.25 st'],
+    ['Scale weight (lb)', '181 1/2', 'weight 181.5 lb'],
+    ['Gewicht morgens', '82,4 kg', 'weight 82.4 kg'],
+    ['KFA in %', '24,1', 'body_fat 24.1 %'],
     ['Weight (g)', '3450', 'weight 3.45 kg'],
     ['Weight (kg)', '160 lbs', 'weight 160 lb'],
     ['Weight (kg)', '72,125', 'weight 72.125 kg'],
@@ -47,6 +55,8 @@ describe('units', () => {
     ['Weight', [104], 'unit'],
     ['Weight', ['80 kg', '178 lb', 90], 'unit'],
     ['Weight (kg/lb)', [104], 'unit'],
+    ['Weight (st)', [12.4], 'stonePoint'],
+    ['Weight', ['12.4 st'], 'stonePoint'],
     ['Sleep (h)', [450], 'unit'],
     ['Water', [8], 'unit'],
     ['Water (glasses)', [8], 'glassSize'],
@@ -102,6 +112,51 @@ describe('units', () => {
       extraCells: [8],
     });
   });
+});
+
+describe('a point in stones', () => {
+  test('sets off pounds or decimals, as the person says', () => {
+    const text = column('Weight', '12.10', '12.7', '12.1', '12');
+    const stones = (stonePoint) =>
+      preview(text, { unit: 'st', stonePoint }).readings.map(({ amount }) => amount.value);
+    expect(stones('pounds')).toEqual([12 + 10 / 14, 12.5, 12 + 1 / 14, 12]);
+    expect(stones('decimal')).toEqual([12.1, 12.7, 12.1, 12]);
+  });
+
+  test('is not trusted where a spreadsheet may have cut .10 to .1', () => {
+    const text = column('Weight (st)', 12.14, 12.12, 12.11, 12.1, 12.9);
+    expect(skipped(text, { stonePoint: 'pounds' })).toEqual({
+      outOfRange: [2],
+      oneOrTenPounds: [5],
+    });
+  });
+});
+
+describe('readings far from the rest', () => {
+  const text = column('Weight (lb)', 812, 183, 18.2, 182, '82.3 kg', 181, 182, 82.4, 82.1);
+
+  test('are asked about, and left out or kept', () => {
+    expect(asked(text)).toEqual(['strays']);
+    expect(skipped(text, { strays: 'skip' })).toEqual({ stray: [2, 4, 9, 10] });
+    expect(values(text, { strays: 'skip' })).toHaveLength(5);
+    expect(values(text, { strays: 'keep' })).toHaveLength(9);
+  });
+
+  test('do not include a child’s growth', () => {
+    const growth =
+      'Date,Weight (kg)\n2022-01-01,3.4\n2022-01-29,4.3\n2022-07-01,7.9\n2026-01-01,17';
+    expect(asked(growth)).toEqual([]);
+  });
+});
+
+test.each([
+  'Di, 04.03.2025 07:30 Uhr',
+  'Dienstag, 4. März 2025 7:30',
+  'mar. 4 mars 2025 07:30',
+  'martes, 4 de marzo de 2025 07:30',
+  'Mar 4, 2025 7:30 AM',
+])('a weekday is passed over, and a month is not: %s', (date) => {
+  expect(saved(`Datum;kg\n${date};82`)).toEqual(['2025-03-04 07:30 weight 82 kg']);
 });
 
 describe('ratings', () => {
