@@ -6,7 +6,9 @@ import { deferred } from '@/components/deferred';
 import type { SheetProps } from './floating-sheet';
 
 /** A bottom sheet, open for as long as it is rendered. */
-export const Sheet = deferred(async () => (await import('./floating-sheet')).FloatingSheet);
+export const Sheet = deferred(
+  async () => (await import('@/components/gesture-views')).FloatingSheet,
+);
 
 interface ConfirmProps extends Omit<SheetProps, 'children'> {
   confirmLabel: string;

@@ -14,7 +14,7 @@ import { dayText } from '@/services/format';
 
 import { ChatBubble, ThinkingBubble } from './chat-bubble';
 import { useChatStyles } from './chat.styles';
-import { MessageList } from './deferred-message-list';
+import { MessageList } from './message-list';
 import type { Conversation } from './use-conversation';
 
 function Welcome({ children }: { children: ReactNode }) {

@@ -1,8 +1,5 @@
 import { deferred, deferredScreen } from '@/components/deferred';
 
-// Named here so that it is fetched with the screens, and history opens offline.
-import './deferred-message-list';
-
 const views = () => import('./views');
 
 export const CompanionScreen = deferredScreen(async () => (await views()).CompanionScreen);

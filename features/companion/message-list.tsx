@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import type { IMessage } from 'react-native-gifted-chat';
 
+import { ChatList } from '@/components/chat-list';
 import { SPACE } from '@/constants/theme';
 
 import type { Message } from './use-conversation';
@@ -28,7 +29,7 @@ export interface MessageListProps {
   below: ReactNode;
 }
 
-/** The one module that loads gifted-chat. Its own toolbar wipes a draft, so it has none. */
+/** gifted-chat's own toolbar wipes a draft, so this has none. */
 export function MessageList({
   label,
   messages,
@@ -58,7 +59,7 @@ export function MessageList({
     message,
   }));
   return (
-    <GiftedChat
+    <ChatList
       messages={items}
       user={PERSON}
       messagesContainerRef={list as RefObject<FlatList<Item>>}
