@@ -15,7 +15,7 @@ export interface ColumnFacts extends Column {
   bareMiddle: NumberCell | undefined;
   /** The unit in its name, or else in most of its cells. */
   unit: string | null;
-  /** The same, but also where its cells mix units. It tells what kind of thing is measured. */
+  /** The commonest unit in its cells, or else its name's. It tells what kind of thing is measured. */
   typicalUnit: string | null;
   /** The scale in its name or its cells. */
   scale: Scale | null;
@@ -60,7 +60,7 @@ export function* factsOf(column: Column): Work<ColumnFacts> {
     bareMiddle: middleOf(measured.filter(({ quantity }) => !quantity.unit)),
     // Where cells differ in their units, one without a unit could be in either.
     unit: column.header.unit ?? (units.size === 1 ? cellUnit : null),
-    typicalUnit: column.header.unit ?? cellUnit,
+    typicalUnit: cellUnit ?? column.header.unit,
     scale,
     marks,
     ambiguous: numbers.find(({ quantity }) => quantity.asThousands !== undefined),

@@ -23,8 +23,8 @@ export interface ValuePlace {
   kind?: number;
   /** The column that gives each row's unit. */
   unit?: number;
-  /** For stones or feet, the unit of this column, whose neighbour has the pounds or inches. */
-  major?: string;
+  /** For stones or feet, the unit of this column and the neighbour that has the pounds or inches. */
+  compound?: { major: string; minorIndex: number };
 }
 
 const SAMPLE_SIZE = 200;
@@ -94,15 +94,20 @@ export function layoutOf(table: RawTable): Layout {
     );
   });
 
-  function majorUnit({ name, index }: Candidate): string | undefined {
-    const { unit } = readHeader(name);
+  function compoundOf({ name, index }: Candidate): ValuePlace['compound'] {
+    const { unit, words } = readHeader(name);
     const minor = MINOR_UNITS.get(unit ?? '');
-    const next = all[index + 1];
-    if (!unit || !minor || !next || !numeric.includes(next)) return undefined;
+    if (!unit || !minor) return undefined;
     const isRemainder = (cell: string) => (parseQuantity(cell)?.value ?? 0) < minor.parts;
-    const namesMinor = readHeader(`(${next.name})`).unit === minor.unit;
-    const isMinor = namesMinor || readHeader(next.name).unit === minor.unit;
-    return isMinor && mostly(next, isRemainder) ? unit : undefined;
+    const rest = [all[index + 1], all[index - 1]].find((other) => {
+      if (!other || !numeric.includes(other)) return false;
+      const header = readHeader(other.name);
+      const isMinor = [header.unit, readHeader(`(${other.name})`).unit].includes(minor.unit);
+      // "Loss (lb)" beside "Weight (st)" is no part of the weight.
+      const isSameThing = header.words.every((word) => words.includes(word));
+      return isMinor && isSameThing && mostly(other, isRemainder);
+    });
+    return rest && { major: unit, minorIndex: rest.index };
   }
 
   const places = numeric.map((column): ValuePlace => {
@@ -113,7 +118,7 @@ export function layoutOf(table: RawTable): Layout {
       index,
       unit: unit?.index,
       kind: column === lone ? kind : undefined,
-      major: majorUnit(column),
+      compound: compoundOf(column),
     };
   });
 
@@ -121,7 +126,9 @@ export function layoutOf(table: RawTable): Layout {
     dates: dates.map(({ index }) => index),
     time,
     person,
-    values: places.filter((_place, at) => !places[at - 1]?.major),
+    values: places.filter(
+      ({ index }) => !places.some(({ compound }) => compound?.minorIndex === index),
+    ),
     textNames: [...free].map(({ name }) => name).filter(Boolean),
   };
 }

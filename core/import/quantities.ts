@@ -43,7 +43,7 @@ const STONES_THEN_POUNDS = new RegExp(`^(\\d\\d?)[-: ](${DECIMAL})$`);
 const compound = (unit: string, parts: number, major: string, minor: string) => ({
   unit,
   parts,
-  pattern: new RegExp(`^(\\d+) ?(?:${major})[.,]? ?(${DECIMAL}) ?(?:${minor})?\\.?$`),
+  pattern: new RegExp(`^(\\d+)(?:[.,]0+)? ?(?:${major})[.,]? ?(${DECIMAL}) ?(?:${minor})?\\.?$`),
 });
 const COMPOUNDS = [
   compound('st', LB_PER_STONE, 'st|stones?', 'lbs?|pounds?'),

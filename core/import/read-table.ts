@@ -40,10 +40,10 @@ export interface Table {
 const cellAt = ({ cells }: CsvRow, index: number | undefined) =>
   index === undefined ? '' : (cells[index] ?? '');
 
-function valueText(row: CsvRow, { index, unit, major }: ValuePlace): string {
+function valueText(row: CsvRow, { index, unit, compound }: ValuePlace): string {
   const text = cellAt(row, index);
   if (isPlaceholder(text)) return '';
-  if (major) return `${text} ${major} ${cellAt(row, index + 1) || 0}`;
+  if (compound) return `${text} ${compound.major} ${cellAt(row, compound.minorIndex) || 0}`;
   const suffix = cellAt(row, unit);
   return suffix && !/^count\b/.test(suffix) ? `${text} ${suffix}` : text;
 }

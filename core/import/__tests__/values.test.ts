@@ -18,6 +18,10 @@ describe('units', () => {
   test.each([
     ['Weight', '13 st 7 lb', 'weight 13.5 st'],
     ['Stone;Pounds', '13;7', 'weight 13.5 st'],
+    ['Pounds;Stone', '7.0;13.0', 'weight 13.5 st'],
+    ['Weight (st);Weight (lb)', '13;7', 'weight 13.5 st'],
+    ['Weight (st);Loss (lb)', '13;2', 'weight 13 st'],
+    ['Height (ft);in', '5;10', 'height 70 in'],
     ['Weight', '13 st. 7 lb.', 'weight 13.5 st'],
     ['Weight', '13st 3½lb', 'weight 13.25 st'],
     ['Weight (st:lb)', '13:07', 'weight 13.5 st'],
