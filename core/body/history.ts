@@ -94,6 +94,16 @@ export function extremesOf<R extends Reading>(readings: readonly R[], unit: stri
 
 export const GLANCE = { days: 84, minPoints: 4 };
 
+/** With more days than this on a line, two single readings say more about noise than about change. */
+const FREQUENT_DAYS = 20;
+
+/** What a tile draws and measures: the readings or, for a type measured often, their trend. */
+export function tileLine({ days, trend }: History, today: LocalDate) {
+  const points = glanceAt(pointsOf(days), today);
+  const isTrend = points.length > FREQUENT_DAYS;
+  return { points: isTrend ? glanceAt(trend, today) : points, isTrend };
+}
+
 /** What a sparkline shows: the last twelve weeks or, for a type seldom measured, its last few days. */
 export function glanceAt(points: readonly Point[], today: LocalDate): Point[] {
   const from = addDays(today, -GLANCE.days);

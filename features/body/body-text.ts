@@ -46,6 +46,8 @@ const joined = (figures: Figure[]) =>
         ? i18n.t(unit === '%' ? 'body.percent' : 'common.withUnit', { value: text, unit })
         : text,
     )
+    // "16 st 10 lb" may break after the stones, and nowhere else.
+    .map((figure) => (figures.length > 1 ? figure.replace(' ', '\u00a0') : figure))
     .join(' ');
 
 /** A reading or a target. */
@@ -70,11 +72,12 @@ export function quantityOf(type: BodyType) {
       .flatMap(({ text, unit }) => [text, unit])
       .slice(0, -1)
       .join(' ');
+  const compound = compoundOf(type, type.shownUnit);
   return {
     name: type.name,
     hue: type.hue,
     format: (value: number) => valueText(type, value),
-    formatTick: compoundOf(type, type.shownUnit) ? withoutLastUnit : undefined,
+    formatTick: compound ? withoutLastUnit : undefined,
   };
 }
 

@@ -38,7 +38,7 @@ export function TrendFigure({ type, trend, weeklyRate }: Props) {
         <Text testID="trend" variant="figure" maxFontSizeMultiplier={1.4} style={styles.figure}>
           {valueFigures(type, trend.value).flatMap(({ text, unit }) => [
             text,
-            <Text key={unit} variant="heading" tone="supporting">{` ${unit} `}</Text>,
+            <Text key={unit} variant="heading" tone="supporting">{`\u00a0${unit} `}</Text>,
           ])}
         </Text>
         {rate !== null && (

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/layout';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { changeBetween, glanceAt, pointsOf } from '@/core/body';
+import { changeBetween, tileLine } from '@/core/body';
 import { themedStyles } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { dayText } from '@/services/format';
@@ -38,7 +38,7 @@ function TypeTile({ type, history, width }: TypeOverview & { width: number }) {
   const { t } = useTranslation();
   const today = useToday();
   const latest = history.readings.at(-1);
-  const points = glanceAt(pointsOf(history.days), today);
+  const { points, isTrend } = tileLine(history, today);
   const change = changeBetween(points[0], points.at(-1));
 
   return (
@@ -58,7 +58,9 @@ function TypeTile({ type, history, width }: TypeOverview & { width: number }) {
         {change && <Text variant="label">{changeText(type, change.difference)}</Text>}
         <Text variant="small" tone="quiet">
           {change
-            ? t('body.stats.since', { date: shortDate(change.since, today) })
+            ? t(isTrend ? 'body.stats.trendSince' : 'body.stats.since', {
+                date: shortDate(change.since, today),
+              })
             : latest
               ? dayText(latest.date, today)
               : t('body.noReadings')}

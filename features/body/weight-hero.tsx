@@ -58,7 +58,7 @@ export function WeightHero({ type, history, onAdd }: TypeOverview & { onAdd: () 
 
   return (
     <HeroCard>
-      <Row spread>
+      <Row spread wrap>
         <Heading>{type.name}</Heading>
         <Button compact icon="add" label={t('body.addWeight')} onPress={onAdd} />
       </Row>

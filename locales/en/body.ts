@@ -123,6 +123,7 @@ export const body = {
     lowest: 'Lowest',
     highest: 'Highest',
     since: 'since {{date}}',
+    trendSince: 'trend since {{date}}',
     none: '–',
     tooFew: 'Not measured',
   },

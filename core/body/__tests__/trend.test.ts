@@ -12,11 +12,25 @@ import {
   inOrder,
   pointsOf,
   readingsByType,
+  tileLine,
   trendLine,
   weeklyRate,
 } from '@/core/body';
 
 import { ago, reading, series, TODAY } from './readings';
+
+test('a tile follows the readings of a tape, and the trend of a daily scale', () => {
+  const lineOf = (readings) => tileLine(historyOf(readings, readings[0].unit, new Set()), TODAY);
+  const tape = [reading('waist', 7, 81, 'cm'), reading('waist', 0, 80, 'cm')];
+  expect(lineOf(tape).points.map(({ value }) => value)).toEqual([81, 80]);
+
+  // Body fat falls by 0.02 a day, and the last morning reads two points high.
+  const scale = Array.from({ length: 80 }, (_, day) =>
+    reading('body_fat', 79 - day, 25 - 0.02 * day + (day === 79 ? 2 : 0), '%'),
+  );
+  expect(lineOf(scale).isTrend).toBe(true);
+  expect(lineOf(scale).points.at(-1)?.value).toBeCloseTo(23.8, 1);
+});
 
 describe('the trend', () => {
   test('of 200, then 197 a week later, is 198.4', () => {
