@@ -18,7 +18,7 @@ export interface DerivedValue {
 }
 
 /** How many days may lie between two readings that are combined. */
-export const PAIRING_DAYS = { composition: 7, tape: 31, childHeight: 183 };
+const PAIRING_DAYS = { composition: 7, tape: 31, childHeight: 183 };
 
 const kg = (reading: Reading) => inUnit(reading, 'kg').value;
 const cm = (reading: Reading) => inUnit(reading, 'cm').value;

@@ -11,7 +11,7 @@ export const mayHaveGoal = (type: string, { child }: { child: boolean }): boolea
   !(child && type === 'weight');
 
 /** How far from its target, as a share of it, a value may be and still count as held. */
-export const HOLD_MARGIN = 0.02;
+const HOLD_MARGIN = 0.02;
 
 const MAX_PROJECTION_DAYS = 730;
 

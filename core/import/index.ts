@@ -21,13 +21,6 @@ export {
 export { readCsv, type CsvFile } from './read-csv';
 export type { Reading } from './readings';
 export { choose, type Choices, type Setting } from './settings';
-export {
-  LEAVE_OUT,
-  NEW_TARGETS,
-  targetsOf,
-  type Destination,
-  type NewTarget,
-  type Target,
-} from './targets';
+export { LEAVE_OUT, NEW_TARGETS, targetsOf, type Destination, type Target } from './targets';
 export { undoEdits } from './undo';
 export { between, finish, type Work } from './work';

@@ -45,7 +45,7 @@ export type SkipReason =
   | 'damaged'
   | 'outranked';
 
-export interface Skip {
+interface Skip {
   row: number;
   /** Null when the whole row is skipped. */
   column: string | null;

@@ -6,7 +6,7 @@ import { convert } from '@/core/units';
 
 import { excerpt } from './problems';
 
-export type CustomType = Draft<'measurementType'>;
+type CustomType = Draft<'measurementType'>;
 
 /** The profile that a file is read for. */
 export interface Destination {

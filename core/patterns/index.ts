@@ -1,4 +1,4 @@
-export { pairedDays, type Evidence, type PairedDay } from './evidence';
+export { pairedDays } from './evidence';
 export {
   findPatterns,
   JOURNAL_DISCOVERY_RATE,

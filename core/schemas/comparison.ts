@@ -8,4 +8,3 @@ export const comparisonSchema = profileRecord.extend({
   seriesIds: z.array(requiredText(80)).min(1).max(MAX_COMPARED),
   range: z.enum(RANGES),
 });
-export type Comparison = z.infer<typeof comparisonSchema>;

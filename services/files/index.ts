@@ -1,2 +1,2 @@
 export { files } from './files';
-export type { OutgoingFile, PickedFile, PickOptions } from './types';
+export type { OutgoingFile, PickedFile } from './types';

@@ -10,7 +10,7 @@ export interface PickedFile {
   discard: () => void;
 }
 
-export interface PickOptions {
+interface PickOptions {
   /** Such as "text/csv". Leave out for a kind of file that phones have no type for. */
   mimeTypes?: string[];
   /** Such as ".fit". Only a browser can filter by these. */
