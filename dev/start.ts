@@ -1,10 +1,15 @@
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 
 import { startExpo } from '@/scripts/expo-cli';
 
 import { startBackend } from './backend';
 import { DEV_DATABASE_URL, ensureDatabase } from './database';
 import { freePort } from './ports';
+
+async function untilListening(url: string) {
+  while (!(await fetch(url).catch(() => null))) await setTimeout(200);
+}
 
 async function main() {
   await ensureDatabase(DEV_DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
@@ -24,8 +29,12 @@ async function main() {
   });
   const expo = startExpo('dev', ['start', '--localhost', '--port', String(appPort)], {
     EXPO_PUBLIC_SERVER_URL: backend.url,
+    // Metro would build a whole graph for each deferred screen, which takes minutes and gigabytes.
+    EXPO_NO_METRO_LAZY: '1',
   });
-  console.log(`\nOpen Sprigday at ${appUrl}\nIts mail arrives at ${backend.url}/dev/inbox\n`);
+  void untilListening(`${appUrl}/status`).then(() =>
+    console.log(`\nOpen Sprigday at ${appUrl}\nIts mail arrives at ${backend.url}/dev/inbox\n`),
+  );
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
   const [code] = await once(expo, 'exit');
