@@ -5,7 +5,7 @@ import { MOTION, RADIUS, type HueName } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 
-interface Props {
+export interface ProgressTrackProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
@@ -15,7 +15,7 @@ interface Props {
 
 const PAPER_FILL_MS = 200;
 
-export function ProgressTrack({ label, progress, hue = 'action', height = 8 }: Props) {
+export function ProgressTrack({ label, progress, hue = 'action', height = 8 }: ProgressTrackProps) {
   const { ink, wash } = useTheme().hues[hue];
   const scale = useReducedMotion() ? 0 : MOTION.fillMs / PAPER_FILL_MS;
   return (

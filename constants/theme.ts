@@ -6,7 +6,7 @@ import type { FONT_FILES } from './fonts';
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** `ink` is for text, icons and chart marks; `wash` goes behind them; `base` only decorates. */
-export interface Hue {
+interface Hue {
   base: string;
   ink: string;
   wash: string;

@@ -67,5 +67,3 @@ export async function startBackend({
   }
   return { url, app, context, mail, ai, providers, stop };
 }
-
-export type Backend = Awaited<ReturnType<typeof startBackend>>;

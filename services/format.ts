@@ -37,9 +37,9 @@ export function dayText(date: LocalDate, today: LocalDate): string {
   return dateText(date, sameYear(date, today) ? 'withWeekday' : 'withYear');
 }
 
-/** "4 Jan – 7 Jan", with the year of any end that is not in this one. */
+/** "4 Jan – 7 Jan", with years unless all of it is in this one. */
 export function spanText({ from, to }: DateSpan, today: LocalDate): string {
-  const end = dateText(to, sameYear(to, today) ? 'short' : 'withYear');
+  const end = dateText(to, sameYear(to, today) && sameYear(from, to) ? 'short' : 'withYear');
   const start = dateText(from, sameYear(from, to) ? 'short' : 'withYear');
   return from === to ? end : i18n.t('common.span', { from: start, to: end });
 }

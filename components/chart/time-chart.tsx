@@ -14,6 +14,8 @@ import { plotOf } from './plot';
 import { useCursor } from './use-cursor';
 import { useWidth } from './use-width';
 
+const USUAL_PLOT_WIDTH = 280;
+
 const styles = StyleSheet.create({
   figure: { gap: SPACE.xxs },
   plot: { flex: 1, height: PLOT_HEIGHT },
@@ -24,7 +26,7 @@ const styles = StyleSheet.create({
 export function TimeChart({ span, lines, sharedAxis, target, bands, dayAction }: TimeChartProps) {
   const plot = plotOf({ span, lines, sharedAxis, target, bands });
   const cursor = useCursor();
-  const [width, measured] = useWidth();
+  const [width, measured] = useWidth(USUAL_PLOT_WIDTH);
   const inset = useGridInset(plot.labelled.length);
   const frame = { width, height: PLOT_HEIGHT, inset, days: plot.days };
 
@@ -45,7 +47,7 @@ export function TimeChart({ span, lines, sharedAxis, target, bands, dayAction }:
               aria-label={spokenSummary(plot)}
               style={StyleSheet.absoluteFill}
             >
-              {width > 0 && <ChartLines plot={plot} frame={frame} />}
+              <ChartLines plot={plot} frame={frame} />
             </View>
             <ChartScrubber plot={plot} frame={frame} cursor={cursor} />
           </View>

@@ -1,10 +1,10 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
-/** A view's width, known before the first paint so that a chart never shows empty. */
-export function useWidth() {
+/** A view's width, known before the first paint. Until then, and while hidden, it is `likely`. */
+export function useWidth(likely = 0) {
   const ref = useRef<View>(null);
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(likely);
   useLayoutEffect(() => {
     const measured = ref.current?.offsetWidth;
     if (measured) setWidth(measured);

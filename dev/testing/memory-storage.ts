@@ -26,5 +26,3 @@ export function createMemoryStorage(initial: Record<string, string> = {}) {
   };
   return { ...storage, values, faults };
 }
-
-export type MemoryStorage = ReturnType<typeof createMemoryStorage>;

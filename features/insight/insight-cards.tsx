@@ -11,6 +11,7 @@ import { ReadingsCard } from './readings-card';
 import { SavedSheet } from './saved-sheet';
 import { useInsightData } from './use-insight-data';
 import { useInsightView, type ChangeView } from './use-insight-view';
+import { useSettled } from './use-settled';
 import { WeeklyCard } from './weekly-card';
 import { WorthALookCard } from './worth-a-look-card';
 
@@ -28,7 +29,8 @@ export function InsightCards({ savedOpen, onCloseSaved, onShowChart }: Props) {
   const ready = read.status === 'ready';
   const charted = ready && chosen.some((one) => isLoggedIn(one, period.span));
   // What lies below the fold follows the chart onto the screen.
-  const below = useDeferredValue(ready ? { series, chosen, period, charted } : null, null);
+  const shown = useSettled(true, 0);
+  const below = useDeferredValue(ready && shown ? { series, chosen, period, charted } : null, null);
 
   const chart: ChangeView = (changed) => {
     change(changed);

@@ -8,6 +8,7 @@ import { Screen } from '@/components/screen';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 import { InsightCards } from './insight-cards';
+import { useRecentWeeksAhead } from './use-recent-weeks-ahead';
 
 export function InsightScreen() {
   const { t } = useTranslation();
@@ -16,6 +17,8 @@ export function InsightScreen() {
   const [savedOpen, setSavedOpen] = useState(false);
   // A phone freezes a hidden tab. A browser keeps it running, and would redraw it at every entry.
   const hidden = !useIsFocused() && Platform.OS === 'web';
+
+  useRecentWeeksAhead();
 
   return (
     <Screen

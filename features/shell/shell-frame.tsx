@@ -8,7 +8,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme, View } from 'react-native';
 
 import { KeyboardProvider } from '@/components/keyboard';
-import { ToastHost } from '@/components/toast-host';
+import { Toasts } from '@/components/toast';
 import { FONT_FILES } from '@/constants/fonts';
 import { SIZE, THEMES } from '@/constants/theme';
 import { ThemeContext, themedStyles } from '@/hooks/use-theme';
@@ -58,7 +58,7 @@ export function ShellFrame({ ready, children }: { ready: boolean; children: Reac
             <StatusBar style="auto" />
             <CentredColumn>
               {shown && children}
-              <ToastHost />
+              <Toasts />
             </CentredColumn>
           </KeyboardProvider>
         </ThemeProvider>

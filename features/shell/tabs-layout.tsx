@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
@@ -18,6 +19,8 @@ const TABS = [
   { route: 'companion', label: 'companion', icon: 'chatbubble-ellipses' },
   { route: 'more', label: 'more', icon: 'grid' },
 ] as const;
+
+const PREPARE_INSIGHT_AFTER_MS = 1500;
 
 const useStyles = themedStyles((theme) => ({
   bar: {
@@ -47,6 +50,17 @@ const useStyles = themedStyles((theme) => ({
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+
+  useEffect(() => {
+    // In a browser, React draws the hidden chart in idle moments, so that a tap only reveals it.
+    if (Platform.OS !== 'web') return;
+    const timer = setTimeout(() => {
+      const { routes, index } = navigation.getState();
+      if (routes[index]?.name === 'index') navigation.preload('insight');
+    }, PREPARE_INSIGHT_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, label, icon }) => {

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/layout';
 import { Tappable } from '@/components/tappable';
 import { Heading, Text } from '@/components/text';
 import { builtInKeyOf, shownUnit, type DayValue, type MetricDef } from '@/core/metrics';
+import { isProviderSource } from '@/core/records';
 import type { UnitSystem } from '@/core/schemas';
 import { metricLook, metricName } from '@/features/metrics';
 import { useProfile } from '@/hooks/use-profile';
@@ -30,6 +31,9 @@ function hintOf(metric: MetricDef, system: UnitSystem): string | undefined {
 
 function captionOf(metric: MetricDef, shown: DayValue): string | undefined {
   if (shown.source === 'manual') return ratingWord(metric, shown.value);
+  if (isProviderSource(shown.source)) {
+    return i18n.t('today.syncedFrom', { source: i18n.t(`workouts.sources.${shown.source}`) });
+  }
   return i18n.t(shown.source === 'file_import' ? 'today.imported' : 'today.synced');
 }
 

@@ -35,6 +35,7 @@ export const today = {
   blank: '–',
   notLogged: 'Not logged',
   synced: 'synced',
+  syncedFrom: 'synced from {{source}}',
   imported: 'imported',
   caffeineHint: 'Coffee ≈ 80 mg',
   editValue: 'Edit {{name}}: {{value}}',

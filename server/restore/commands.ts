@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { fields } from '@/core/schemas';
 import { eraseAccount } from '@/server/account/delete-account';
-import { deletedAccounts } from '@/server/account/tables';
+import { accounts, deletedAccounts } from '@/server/account/tables';
 import type { AdminCommand } from '@/server/context';
 import { startNewEpoch } from '@/server/sync/epoch';
 
@@ -25,6 +25,8 @@ export const restoreCommands = {
       const ids = await readAccountIds(file);
       await db.transaction(async (tx) => {
         for (const id of ids) await eraseAccount(tx, id);
+        // Consent may have been withdrawn since the backup, so everyone is asked again.
+        await tx.update(accounts).set({ aiConsent: false });
         await startNewEpoch(tx);
       });
       return `Deletions replayed: ${ids.length}. Devices will send again what they hold.`;

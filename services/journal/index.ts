@@ -1,4 +1,4 @@
-import { addDays, localDateOf, monthOf, type DateSpan } from '@/core/dates';
+import { addDays, localDateOf, type DateSpan } from '@/core/dates';
 import { remove, type Edit, type RecordType, type Row } from '@/core/records';
 import { stamped } from '@/core/sync';
 import { pause } from '@/services/pause';
@@ -7,7 +7,7 @@ import { createDocuments } from './documents';
 import { asMeta, asPreferences, META_KEY, PREFERENCES_KEY, STORE_FORMAT } from './meta';
 import type { Peers } from './peers';
 import { transactRows, type RowTransaction } from './row-transaction';
-import { liveRows, parseShardKey, shardKeyOf, shardsOf } from './shards';
+import { liveRows, parseShardKey, shardKeyOf, shardsOf, shardsSince } from './shards';
 import type { KeyValueStorage } from './storage';
 
 interface JournalWorld {
@@ -46,9 +46,8 @@ export async function openJournal({ storage, peers, now, newId }: JournalWorld) 
   const meta = () => asMeta(documents.cache.getState().values[META_KEY]);
 
   try {
-    const firstMonth = monthOf(addDays(localDateOf(now()), -DAYS_LOADED_AT_START));
     await documents.open();
-    await documents.load((key) => (parseShardKey(key).month ?? firstMonth) >= firstMonth);
+    await documents.load(shardsSince(addDays(localDateOf(now()), -DAYS_LOADED_AT_START)));
     documents.watch((key) => parseShardKey(key).month === undefined);
     if (meta().format > STORE_FORMAT) throw new NewerFormatError();
   } catch (error) {

@@ -1,4 +1,4 @@
-import { monthOf, type DateSpan } from '@/core/dates';
+import { monthOf, type DateSpan, type LocalDate } from '@/core/dates';
 import {
   dateOf,
   profileIdOf,
@@ -44,6 +44,12 @@ export function shardsOf(type: RecordType, profileId: string, span?: DateSpan): 
   const first = `${prefix}/${monthOf(span.from)}`;
   const last = `${prefix}/${monthOf(span.to)}`;
   return (key) => key >= first && key <= last;
+}
+
+/** Matches all that has no month, and every month from a date's onward. */
+export function shardsSince(date: LocalDate): KeyFilter {
+  const first = monthOf(date);
+  return (key) => (parseShardKey(key).month ?? first) >= first;
 }
 
 /** The records in some shards of one type, without the deleted ones and those outside the span. */

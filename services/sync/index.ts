@@ -16,6 +16,8 @@ export interface SyncStatus {
 
 /** Lets a burst of taps leave as one request. */
 const AFTER_EDIT_MS = 600;
+/** A device that has the journal already draws its first screen before it syncs. */
+const AFTER_LAUNCH_MS = 800;
 const IDLE_MS = 30_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
@@ -75,14 +77,14 @@ export function startSync(parties: SyncParties, presence: Presence) {
     presence.onConnectivity((online) => {
       if (!online) return status.setState({ trouble: 'offline' });
       failures = 0;
-      schedule(0);
+      if (status.getState().trouble) schedule(0);
     }),
     presence.onForeground((active) => {
       inForeground = active;
       if (active || hasQueue()) schedule(0);
     }),
   ];
-  schedule(0);
+  schedule(journal.meta().cursor ? AFTER_LAUNCH_MS : 0);
 
   return {
     status,

@@ -9,6 +9,7 @@ import { createScratchDatabase } from '@/dev/database';
 import { loggedDays } from '@/dev/testing/records';
 import { testEmail, testProfile } from '@/dev/testing/test-backend';
 import { openTestDevice } from '@/dev/testing/test-device';
+import { accounts } from '@/server/account/tables';
 import { signInByEmail } from '@/server/auth/sessions';
 import { restoreCommands } from '@/server/restore/commands';
 import { readRecords, writeRecords } from '@/server/sync';
@@ -46,6 +47,7 @@ test('after a restore from an older backup, devices bring back what it lacks and
     values(await readRecords(backend.context.db, 'entry', profileId));
 
   const [regular, leaver] = [await signUp(), await signUp()];
+  await backend.context.db.update(accounts).set({ aiConsent: true });
   await backend.stop();
   backup = await createScratchDatabase(live.url);
   backend = await startBackend({ databaseUrl: live.url, port });
@@ -76,6 +78,7 @@ test('after a restore from an older backup, devices bring back what it lacks and
   await restoreCommands['after-restore'].run(backend.context.db, [`${folder}/deleted`]);
 
   await regular.sync();
+  expect(regular.meta().account.aiConsent).toBe(false);
   expect(await onServer(regular)).toEqual([3, 4]);
   expect(values(await regular.read('entry', regular.profileId))).toEqual([3, 4, 500]);
 

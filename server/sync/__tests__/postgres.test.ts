@@ -1,12 +1,14 @@
 import { getTableColumns } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { addDays, localDateOf } from '@/core/dates';
+import { addDays, DAY_MS, localDateOf } from '@/core/dates';
 import { BUILT_IN_KEYS } from '@/core/metrics';
 import { put, RECORD_TYPES, remove, rulesOf } from '@/core/records';
 import { loggedDays } from '@/dev/testing/records';
 import { startTestBackend, testEmail } from '@/dev/testing/test-backend';
 import { openTestDevice } from '@/dev/testing/test-device';
+import { removeExpiredTokens } from '@/server/auth/routes';
+import { emailLinks, quotas } from '@/server/auth/tables';
 import { RECORD_TABLES } from '@/server/sync/table-registry';
 import { discardRefused, refusedChanges } from '@/services/sync/outbox';
 
@@ -81,4 +83,19 @@ test('the sixth link to one address within 15 minutes is refused, and is not mai
   }
   expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
   expect(backend.mail.inbox.filter(({ to }) => to === email)).toHaveLength(5);
+});
+
+test("expired tokens are cleaned away, but a deleted account's still answer 410", async () => {
+  const [stayer, leaver] = [await backend.createUser(), await backend.createUser()];
+  await stayer.api.post('/auth/email-link', { email: testEmail() });
+  await leaver.api.delete('/account');
+  const { db } = backend.context;
+  const cleanAfter = (days) => removeExpiredTokens({ db, now: () => Date.now() + days * DAY_MS });
+
+  await cleanAfter(1);
+  expect([await db.$count(emailLinks), await db.$count(quotas)]).toEqual([0, 0]);
+  expect((await stayer.api.get('/sync')).status).toBe(200);
+  await cleanAfter(181);
+  await expect(stayer.api.get('/sync')).rejects.toMatchObject({ status: 401 });
+  await expect(leaver.api.get('/sync')).rejects.toMatchObject({ status: 410 });
 });

@@ -6,7 +6,7 @@ import { RADIUS, SIZE, TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { hideToast, TOAST_MS, toasts } from '@/services/toasts';
 
-import { Text } from './text';
+import { Text } from '@/components/text';
 
 const styles = StyleSheet.create({
   aboveTabs: { bottom: SIZE.tabBar },
