@@ -7,7 +7,7 @@ import { writeList } from './cells';
 type Fields = Record<string, unknown>;
 
 /** A secret, and what only sync needs. */
-const WITHHELD = ['pinHash', 'mutationId', 'deleted'];
+const WITHHELD = ['pinHash', 'mutationId', 'partStamps', 'deleted'];
 
 /** A profile's definitions, by id, so that its rows can be written with names. */
 export interface Definitions {

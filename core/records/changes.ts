@@ -8,9 +8,11 @@ export interface Stamp {
   mutationId: string;
 }
 
+export type PartStamps = Partial<Record<string, number>>;
+
 /** A record as its author writes it. The stamp is added when it is saved. */
 export type Draft<T extends RecordType = RecordType> = {
-  [K in T]: Omit<Row<K>, keyof Stamp | 'deleted'>;
+  [K in T]: Omit<Row<K>, keyof Stamp | 'partStamps' | 'deleted'>;
 }[T];
 
 /** Enough of a record to find it. */

@@ -27,14 +27,29 @@ interface RecordRules {
   serverOnly?: true;
   /** Fields that must name a record of the same profile. */
   parents?: Record<string, 'metric' | 'habit'>;
+  /** Groups of fields for which the last write wins apart, so an edit of one undoes no other. */
+  parts?: Record<string, readonly string[]>;
 }
 
 /** Every synced type, parents before their children. */
 const registry = {
-  profile: { schema: () => profileSchema },
+  profile: {
+    schema: () => profileSchema,
+    parts: {
+      name: ['name'],
+      birthYear: ['birthYear'],
+      pin: ['pinHash'],
+      pinReset: ['pinResetAt'],
+      streaks: ['hideStreaks'],
+      units: ['unitSystem'],
+    },
+  },
   metric: { schema: () => metricSchema },
   event: { schema: () => eventSchema },
-  habit: { schema: () => habitSchema },
+  habit: {
+    schema: () => habitSchema,
+    parts: { name: ['name'], schedule: ['schedules', 'active'], reminder: ['reminderTime'] },
+  },
   measurementType: { schema: () => measurementTypeSchema },
   goal: { schema: () => goalSchema },
   comparison: { schema: () => comparisonSchema },

@@ -43,6 +43,12 @@ export const synced = z.object({
 
 export const profileRecord = synced.extend({ profileId: id });
 
+/** When each part of a record last changed. A part that is as it was created has no stamp. */
+export const partStamps = z
+  .record(z.string().regex(/^[a-z]{1,20}$/i), instant)
+  .refine((stamps) => Object.keys(stamps).length <= 20)
+  .default({});
+
 /** All that is left of a deleted record: enough to find it, and no content. */
 export const tombstoneSchema = synced.extend({
   deleted: z.literal(true),

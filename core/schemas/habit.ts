@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, localDate, profileRecord, requiredText, timeOfDay } from './fields';
+import { id, localDate, partStamps, profileRecord, requiredText, timeOfDay } from './fields';
 
 export const habitSchema = profileRecord.extend({
   name: requiredText(60),
@@ -11,6 +11,7 @@ export const habitSchema = profileRecord.extend({
     .max(1000),
   reminderTime: timeOfDay.nullable(),
   active: z.boolean(),
+  partStamps,
 });
 export type Habit = z.infer<typeof habitSchema>;
 

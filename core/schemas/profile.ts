@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, requiredText, synced, text } from './fields';
+import { instant, partStamps, requiredText, synced, text } from './fields';
 
 export const profileSchema = synced.extend({
   name: requiredText(40),
@@ -10,6 +10,7 @@ export const profileSchema = synced.extend({
   hideStreaks: z.boolean(),
   unitSystem: z.enum(['metric', 'imperial']),
   createdAt: instant,
+  partStamps,
 });
 export type Profile = z.infer<typeof profileSchema>;
 export type UnitSystem = Profile['unitSystem'];

@@ -10,7 +10,7 @@ import {
 } from '@/core/records';
 
 import type { PushResult, Refusal } from './protocol';
-import { beats } from './stamps';
+import { beats, merged } from './stamps';
 import { isChange, type Checked } from './validate';
 
 export interface RecordKey {
@@ -80,9 +80,10 @@ function objection(change: Change, writer: Writer, find: Lookup): PushResult | n
     if (placeOf(held) !== placeOf(change)) {
       return refuse('moved', 'A record keeps its profile and its month');
     }
-    if (beats(held, change)) return { status: 'stale', winner: { type: held.type, row: held.row } };
+    const winner = merged(change, held);
+    if (winner === held) return { status: 'stale', winner: { type: held.type, row: held.row } };
     // Neither beats the other: this very version arrived before, and its reply was lost.
-    if (!beats(change, held)) return { status: 'applied' };
+    if (winner === change && !beats(change, held)) return { status: 'applied' };
   }
   const orphaned = parentsOf(change)
     .map(find)
@@ -101,8 +102,11 @@ export function judgePush(items: readonly Checked[], writer: Writer, findHeld: L
   const results = items.map((item): PushResult => {
     if (!isChange(item)) return { status: 'refused', reason: item };
     const result = objection(item, writer, find);
-    if (!result) accepted.set(keyText(keyOf(item)), { ...item, accountId: writer.accountId });
-    return result ?? { status: 'applied' };
+    if (result) return result;
+    const held = find(keyOf(item));
+    const winner = held ? merged(item, held) : item;
+    accepted.set(keyText(keyOf(item)), { ...winner, accountId: writer.accountId });
+    return winner === item ? { status: 'applied' } : { status: 'stale', winner };
   });
   return { results, accepted: [...accepted.values()] };
 }

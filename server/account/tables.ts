@@ -2,7 +2,7 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 
 import type { Account } from '@/core/account';
 import type { UnitSystem } from '@/core/schemas';
-import { counter, instant, stampColumns } from '@/server/db/columns';
+import { counter, instant, partStamps, stampColumns } from '@/server/db/columns';
 
 export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -37,6 +37,7 @@ export const profiles = pgTable(
     hideStreaks: boolean('hide_streaks').notNull(),
     unitSystem: text('unit_system').$type<UnitSystem>().notNull(),
     createdAt: instant('created_at').notNull(),
+    partStamps: partStamps(),
   },
   (table) => [index().on(table.accountId, table.seq)],
 );

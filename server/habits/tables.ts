@@ -1,5 +1,6 @@
 import { boolean, jsonb, text, uuid } from 'drizzle-orm/pg-core';
 
+import { partStamps } from '@/server/db/columns';
 import { datedRecordTable, recordTable } from '@/server/sync/record-table';
 
 export const habits = recordTable('habits', {
@@ -7,6 +8,7 @@ export const habits = recordTable('habits', {
   schedules: jsonb('schedules').notNull(),
   reminderTime: text('reminder_time'),
   active: boolean('active').notNull(),
+  partStamps: partStamps(),
 });
 
 export const habitChecks = datedRecordTable('habit_checks', {

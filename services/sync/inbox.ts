@@ -1,20 +1,22 @@
 import { chunks } from '@/core/collections';
 import { isServerOwned, type Change } from '@/core/records';
-import { beats, type PullReply } from '@/core/sync';
+import { beats, merged, type PullReply } from '@/core/sync';
 import type { Journal } from '@/services/journal';
 import { transactRows, type RowTransaction } from '@/services/journal/row-transaction';
 import { parseShardKey, shardKeyOf } from '@/services/journal/shards';
 
 const SHARDS_AT_ONCE = 8;
 
-/** Takes the server's version of a record unless this device holds a later one. */
+/** Takes the server's version of a record, but for what this device has changed later. */
 export function mergeChange(rows: RowTransaction, change: Change): void {
   if (change.type !== 'profile' && rows.isOfDeletedProfile(change)) return;
   const local = rows.find(change);
   const mine = local && { type: change.type, row: local.row };
-  if (!mine || beats(change, mine) || (local.dirty && !beats(mine, change))) {
-    rows.set(change, { row: change.row });
-  }
+  const winner = mine ? merged(change, mine) : change;
+  if (winner === mine) return;
+  // A version with parts of both is one that the server has yet to see.
+  if (winner !== change) rows.set(change, { row: winner.row, dirty: true });
+  else if (!mine || local.dirty || beats(change, mine)) rows.set(change, { row: change.row });
 }
 
 /** Queues every row of this device's own, for a server that may have lost some. */

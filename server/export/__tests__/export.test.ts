@@ -52,7 +52,7 @@ test('every record type is there, with every record and every field', async () =
         stored.filter((row) => !byId.has(row.id)),
         type,
       ).toEqual([]);
-      const { mutationId, deleted, ...fields } = stored[0] ?? {};
+      const { mutationId, partStamps, deleted, ...fields } = stored[0] ?? {};
       expect(Object.keys(byId.get(fields.id) ?? {})).toEqual(
         expect.arrayContaining(Object.keys(fields)),
       );
