@@ -75,9 +75,10 @@ export function* readCsv(source: string): Work<CsvFile | Problem> {
 
   if (budget.values < 0) return { problem: 'tooManyValues' };
   if (people.length > MAX_PEOPLE) return { problem: 'tooManyPeople' };
-  if (tables.flatMap(({ columns }) => columns).length > MAX_COLUMNS) {
-    return { problem: 'tooManyColumns' };
-  }
+  const columns = tables.flatMap((table) => table.columns);
+  if (columns.length > MAX_COLUMNS) return { problem: 'tooManyColumns' };
+  // In another encoding, a name such as "Hüfte" arrives garbled, and its column would be left out.
+  if (columns.some(({ header }) => header.text.includes('\ufffd'))) return { problem: 'notText' };
   if (tables.length > 0) return { delimiter, units, people, tables };
   const overflowing = read.flatMap((table) => table.rows).find((row) => row.overflows);
   return overflowing

@@ -59,19 +59,18 @@ export function withoutStrays(
   ];
   if (strays.length === 0) return untouched;
 
+  const rows = new Set(strays.map(({ row }) => row));
+  const cells = column.cells.filter(({ row }) => rows.has(row.number));
   const setting = decide(choices, 'strays', column.id, {
     columns: [column.header.text],
-    example: strays
+    example: cells
       .slice(0, 3)
-      .map(({ value }) => roundTo(value, 2))
-      .join(', '),
+      .map(({ text }) => text)
+      .join('; '),
     options: ['skip', 'keep'],
     evident: null,
   });
   if (setting.value === 'keep') return { readings, setting };
-  for (const { row, value } of strays) {
-    skips.add('stray', row, `${roundTo(value, 2)}`, column.header.text);
-  }
-  const skipped = new Set(strays);
-  return { readings: readings.filter((reading) => !skipped.has(reading)), setting };
+  for (const { row, text } of cells) skips.add('stray', row.number, text, column.header.text);
+  return { readings: readings.filter(({ row }) => !rows.has(row)), setting };
 }

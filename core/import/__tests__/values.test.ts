@@ -140,7 +140,9 @@ describe('readings far from the rest', () => {
   const text = column('Weight (lb)', 812, 183, 18.2, 182, '82.3 kg', 181, 182, 82.4, 82.1);
 
   test('are asked about, and left out or kept', () => {
-    expect(asked(text)).toEqual(['strays']);
+    expect(previewCsv(text).questions).toMatchObject([
+      { kind: 'strays', example: '812; 18.2; 82.4' },
+    ]);
     expect(skipped(text, { strays: 'skip' })).toEqual({ stray: [2, 4, 9, 10] });
     expect(values(text, { strays: 'skip' })).toHaveLength(5);
     expect(values(text, { strays: 'keep' })).toHaveLength(9);
@@ -161,6 +163,12 @@ test.each([
   'Mar 4, 2025 7:30 AM',
 ])('a weekday is passed over, and a month is not: %s', (date) => {
   expect(saved(`Datum;kg\n${date};82`)).toEqual(['2025-03-04 07:30 weight 82 kg']);
+});
+
+test('another encoding is refused where it garbles the name of a column of readings', () => {
+  const fromLatin1 = (text: string) => new TextDecoder().decode(Buffer.from(text, 'latin1'));
+  expect(previewCsv(fromLatin1(column('kg;Hüfte (cm)', '82;101'))).problem).toBe('notText');
+  expect(values(fromLatin1(column('kg;Notiz', '82;müde')))).toEqual(['weight 82 kg']);
 });
 
 describe('ratings', () => {
