@@ -4,7 +4,7 @@ import { datesIn } from '@/core/dates';
 import { EVERY_DAY, habitCheck, isDue } from '@/core/habits';
 import { put } from '@/core/records';
 
-import { expect, expectAccessible, openAs, test } from './fixtures';
+import { expect, expectAccessible, openAs, returnToApp, test } from './fixtures';
 import { choose, editValue, expectValue, press } from './today-steps';
 
 test.use({ timezoneId: 'Europe/Berlin' });
@@ -98,8 +98,13 @@ test('a habit keeps its streak when made daily, and is archived, restored and de
   await press(page, /^Stretch Mon, Wed, Fri/);
   await press(page, 'Edit habit');
   await choose(page, 'Every day');
+  // A reminder that another device sets while the form is open outlives the save.
+  const stretch = (await user.stored('habit')).find(({ name }) => name === 'Stretch');
+  await user.seed([put('habit', { ...stretch, reminderTime: '20:00' })]);
+  await returnToApp(page);
+  await expect(page.getByText('Mon, Wed, Fri at 20:00, since')).toBeAttached();
   await press(page, 'Save');
-  await expect(page.getByText('Every day, since 1 Jun 2026')).toBeVisible();
+  await expect(page.getByText('Every day at 20:00, since 1 Jun 2026')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Streak, 4,' })).toBeVisible();
   await press(page, 'Tuesday, 9 June 2026');
   await expect(page.getByRole('group', { name: 'Streak, 5,' })).toBeVisible();

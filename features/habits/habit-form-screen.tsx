@@ -8,6 +8,7 @@ import { NotFoundScreen, Screen } from '@/components/screen';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { EVERY_DAY, rescheduled, startingOn, type HabitDef } from '@/core/habits';
 import { put } from '@/core/records';
+import { editedValues } from '@/hooks/edited-values';
 import { useProfile } from '@/hooks/use-profile';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -29,8 +30,17 @@ function HabitForm({ habit }: { habit: HabitDef | undefined }) {
   );
   const onWeekdays = useWatch({ control, name: 'schedule' }) === 'weekdays';
   const { leave, question } = useLeaveGuard(formState.isDirty);
+  const { dirtyFields } = formState;
 
-  const submit = handleSubmit(async ({ schedule, weekdays, start, ...typed }) => {
+  const submit = handleSubmit(async (values) => {
+    const { schedule, weekdays, start, ...typed } = {
+      ...habitFormValues(habit, today),
+      ...editedValues(values, {
+        ...dirtyFields,
+        // The two are one choice.
+        ...((dirtyFields.schedule ?? dirtyFields.weekdays) && { schedule: true, weekdays: true }),
+      }),
+    };
     const draft = { id: newId(), profileId, active: true, schedules: [], ...habit, ...typed };
     const scheduled = rescheduled(draft, schedule === 'daily' ? EVERY_DAY : weekdays, today);
     if (await save([put('habit', startingOn(scheduled, start))])) leave();

@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { useLeaveGuard } from '@/components/use-leave-guard';
+import { editedValues } from '@/hooks/edited-values';
 import { useProfile } from '@/hooks/use-profile';
 
 import { ProfileFields } from './profile-fields';
@@ -15,9 +16,10 @@ export function EditProfileScreen() {
   const update = useUpdateProfile();
   const { control, handleSubmit, formState } = useProfileForm(useProfile());
   const { leave, question } = useLeaveGuard(formState.isDirty);
+  const { dirtyFields } = formState;
 
   const submit = handleSubmit(async ({ name, birthYear }) => {
-    if (await update({ name, birthYear })) leave();
+    if (await update(editedValues({ name, birthYear }, dirtyFields))) leave();
   });
   return (
     <Screen title={t('profiles.edit')}>
