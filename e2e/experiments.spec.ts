@@ -54,7 +54,8 @@ test('a completed experiment compares its outcome without sick days', async ({ p
       profileId,
       'sleep',
       '2026-02-25',
-      [420, 420, 420, 420, 420, 900, 450, 450, 450, 450, 450],
+      // Means of 419.6 and 450.4 minutes: the difference must be that of the figures shown.
+      [418, 420, 420, 420, 420, 900, 450, 450, 450, 450, 452],
     ),
     ...loggedDays(profileId, 'alcohol', '2026-02-25', [0, 0, 2, 0, 0]),
     loggedEvent(profileId, 'illness', { from: '2026-02-20', to: '2026-02-20' }),

@@ -16,7 +16,7 @@ import {
 } from '@/core/experiments';
 import { dailySeries, type EntryDraft, type MetricDef } from '@/core/metrics';
 import { seriesWithin } from '@/core/trends';
-import { metricLook, metricName, metricValueText } from '@/features/metrics';
+import { metricLook, metricName, metricValueText, roundedAsShown } from '@/features/metrics';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecords } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
@@ -42,9 +42,10 @@ function Result({ outcome, days, means }: BeforeAndDuring & { outcome: MetricDef
   }
 
   const text = (value: number) => metricValueText(outcome, value, unitSystem);
-  const difference = text(Math.abs(means.during - means.before));
-  const same = text(means.before) === text(means.during) || difference === text(0);
-  const verdict = same ? 'same' : means.during > means.before ? 'higher' : 'lower';
+  const shown = (side: keyof typeof means) => roundedAsShown(outcome, means[side], unitSystem);
+  const change = shown('during') - shown('before');
+  const difference = text(Math.abs(change));
+  const verdict = change === 0 ? 'same' : change > 0 ? 'higher' : 'lower';
   return (
     <>
       <Row wrap style={styles.sides}>
@@ -57,7 +58,7 @@ function Result({ outcome, days, means }: BeforeAndDuring & { outcome: MetricDef
             style={styles.side}
           >
             <Text variant="small">{t(`experiments.result.${side}`)}</Text>
-            <Text variant="value">{text(means[side])}</Text>
+            <Text variant="value">{text(shown(side))}</Text>
             <Text variant="small">{t('experiments.result.meanOf', { days: days[side] })}</Text>
           </Inset>
         ))}

@@ -1,6 +1,6 @@
 import { deferredScreen } from '@/components/deferred';
 
-export { metricLook, metricName, metricValueText } from './metric-display';
+export { metricLook, metricName, metricValueText, roundedAsShown } from './metric-display';
 export { useMetricSeries } from './use-metric-series';
 export { useMetrics } from './use-metrics';
 export { useShownMetrics } from './use-shown-metrics';

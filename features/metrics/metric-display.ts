@@ -1,6 +1,7 @@
 import type { HueName, IconName } from '@/constants/theme';
 import { builtInKeyOf, shownUnit, type BuiltInKey, type MetricDef } from '@/core/metrics';
 import type { UnitSystem } from '@/core/schemas';
+import { roundTo } from '@/core/units';
 import { durationText, numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
@@ -52,6 +53,13 @@ function decimalsFor(metric: MetricDef, shown: number): number {
   // The size of a custom number says nothing of its precision: 101.3 °F, 0.125 mg.
   if (!metric.builtIn && metric.kind === 'number') return Math.abs(shown) < 1 ? 3 : 2;
   return Math.abs(shown) < 100 ? 1 : 0;
+}
+
+/** A stored value rounded as it is written, so that a difference agrees with the figures beside it. */
+export function roundedAsShown(metric: MetricDef, stored: number, system: UnitSystem): number {
+  if (metric.kind === 'duration') return Math.round(stored);
+  const { size } = shownUnit(metric, system);
+  return roundTo(stored / size, decimalsFor(metric, stored / size)) * size;
 }
 
 /** A stored value, in the unit that the profile reads. */
