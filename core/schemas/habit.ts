@@ -13,11 +13,9 @@ export const habitSchema = profileRecord.extend({
   active: z.boolean(),
   partStamps,
 });
-export type Habit = z.infer<typeof habitSchema>;
 
 export const habitCheckSchema = profileRecord.extend({
   habitId: id,
   date: localDate,
   done: z.boolean(),
 });
-export type HabitCheck = z.infer<typeof habitCheckSchema>;

@@ -13,7 +13,7 @@ const ROUTINES = [
   { name: 'Read before bed', weekdays: EVERY_DAY, reminderTime: null, kept: 0.8 },
 ];
 
-export const demoHabitId = (profileId: string, name: string): string =>
+const demoHabitId = (profileId: string, name: string): string =>
   naturalId(profileId, 'habit', name);
 
 export function demoHabits(story: Story): Edit[] {
