@@ -1,6 +1,6 @@
 import { BODY_TYPES } from '@/core/body';
 import { daysBetween } from '@/core/dates';
-import { defaultUnit, inUnit, roundTo } from '@/core/units';
+import { defaultUnit, inUnit } from '@/core/units';
 
 import type { Mapping } from './map-column';
 import type { SkipList } from './problems';
