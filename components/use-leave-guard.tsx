@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from './screen';
 import { ConfirmSheet } from './sheet';
+import { useBrowserExits } from './use-browser-exits';
 
 /** Asks before a form with unsaved input is left. Render `question`; call `leave` after saving. */
 export function useLeaveGuard(unsaved: boolean) {
@@ -11,6 +12,7 @@ export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
   const free = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
+  const browser = useBrowserExits(unsaved);
 
   usePreventRemove(unsaved, ({ data }) =>
     free.current ? navigation.dispatch(data.action) : setHeld(data.action),
@@ -20,6 +22,10 @@ export function useLeaveGuard(unsaved: boolean) {
     free.current = true;
     go();
   };
+  const stay = () => {
+    setHeld(null);
+    browser.stay();
+  };
   const question = held && (
     <ConfirmSheet
       title={t('common.leave.title')}
@@ -27,7 +33,7 @@ export function useLeaveGuard(unsaved: boolean) {
       confirmLabel={t('common.leave.discard')}
       closeLabel={t('common.leave.stay')}
       onConfirm={() => navigation.dispatch(held)}
-      onClose={() => setHeld(null)}
+      onClose={stay}
     />
   );
   return { leave, question };

@@ -46,6 +46,16 @@ test('acceptance 5: a streak of three, over a clock change, hides and comes back
   await openAs(page, user);
   await press(page, 'Add habit');
   await page.getByLabel('Name').fill('Walk');
+
+  // The browser's own Back and reload ask first, and staying keeps the form and its address.
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(page).toHaveURL('/habits/new');
+  const reloadQuestion = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await reloadQuestion).dismiss();
+  await expect(page.getByLabel('Name')).toHaveValue('Walk');
+
   await press(page, 'First day: Today');
   await press(page, 'Saturday, 28 March 2026');
   await page.getByRole('switch', { name: 'Remind me' }).click();
