@@ -1,6 +1,7 @@
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 
 import { FitError, MAX_FIT_BYTES } from './limits';
+import { piecesOf } from './pieces';
 
 export type Messages = NonNullable<ParsedFit['messages']>;
 export type Message<Name extends keyof Messages> = NonNullable<Messages[Name]>[number];
@@ -10,14 +11,24 @@ const GZIP = [0x1f, 0x8b];
 const FIT_MARK = [0x2e, 0x46, 0x49, 0x54];
 const FIT_MARK_AT = 8;
 
-export async function decode(bytes: Uint8Array): Promise<Messages> {
+export type Pause = () => Promise<unknown>;
+
+export async function decode(bytes: Uint8Array, pause?: Pause): Promise<Messages> {
   const has = (mark: number[], at = 0) => mark.every((byte, index) => bytes[at + index] === byte);
   if (bytes.length > MAX_FIT_BYTES) throw new FitError('too_large');
   if (!has(FIT_MARK, FIT_MARK_AT)) throw new FitError(has(ZIP) || has(GZIP) ? 'packed' : 'not_fit');
   try {
     // Without `force: false` the parser skips the checksum, and damage reads as wrong figures.
-    const file = await new FitParser({ force: false }).parseAsync(new Uint8Array(bytes).buffer);
-    return file.messages ?? {};
+    const parser = new FitParser({ force: false });
+    const messages: Record<string, unknown[]> = {};
+    for (const piece of piecesOf(bytes)) {
+      await pause?.();
+      const file = await parser.parseAsync(new Uint8Array(piece).buffer);
+      for (const [name, list] of Object.entries(file.messages ?? {})) {
+        messages[name] = (messages[name] ?? []).concat(list);
+      }
+    }
+    return messages as Messages;
   } catch {
     throw new FitError('damaged');
   }

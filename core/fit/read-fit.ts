@@ -4,7 +4,16 @@ import { DAY_MS, dateOfDayNumber, localDateOf, type LocalDate } from '@/core/dat
 import { MAX_LAPS, workoutSchema, type Lap } from '@/core/schemas';
 import { heartRateOrNull, type Sport, type WorkoutDraft } from '@/core/workouts';
 
-import { decode, instantIn, sizeIn, textIn, wordsIn, type Message, type Messages } from './decode';
+import {
+  decode,
+  instantIn,
+  sizeIn,
+  textIn,
+  wordsIn,
+  type Message,
+  type Messages,
+  type Pause,
+} from './decode';
 import { recordedLaps, splitsOf } from './laps';
 import { FitError } from './limits';
 import { heartRatesOf, samplesBetween, samplesOf, type Sample } from './samples';
@@ -16,6 +25,8 @@ export type FitWorkout = Omit<WorkoutDraft, 'id' | 'profileId' | 'source'>;
 interface Options {
   /** The length of the splits made for a run that was recorded as one lap. */
   splitM?: number;
+  /** Awaited between the pieces of a large file, so that other work gets its turn. */
+  pause?: Pause;
 }
 
 type Session = Message<'session'>;
@@ -140,7 +151,7 @@ export async function readFitWorkouts(
   bytes: Uint8Array,
   options: Options = {},
 ): Promise<FitWorkout[]> {
-  const messages = await decode(bytes);
+  const messages = await decode(bytes, options.pause);
   const workouts = legsOf(messages)
     .filter(({ session }) => session.sport !== 'transition')
     .map((leg) => workoutOf(messages, leg, options))

@@ -10,6 +10,7 @@ import { useSave } from '@/hooks/use-save';
 import { useSession } from '@/hooks/use-session';
 import { files, type PickedFile } from '@/services/files';
 import type { ReadRecords } from '@/services/journal';
+import { pause } from '@/services/pause';
 import { showToast } from '@/services/toasts';
 
 import { openWorkout } from './workout-display';
@@ -24,6 +25,7 @@ async function workoutsIn(file: PickedFile, profile: Profile): Promise<WorkoutDr
   if (file.size > MAX_FIT_BYTES) throw new FitError('too_large');
   const found = await readFitWorkouts(await file.readBytes(), {
     splitM: paceUnitM(profile.unitSystem),
+    pause,
   });
   return found.map((workout) => ({
     ...workout,
@@ -77,6 +79,8 @@ export function useFitImport(): FitImport {
         code: error instanceof FitError ? error.code : 'unreadable',
       }),
     );
+    // A phone's copy of the file holds the positions.
+    file.discard();
     setBusy(false);
   }
 

@@ -2,12 +2,14 @@ import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
 import FitParser, { FitEncoder } from 'fit-file-parser';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { FitError, MAX_FIT_BYTES, readFit, readFitWorkouts } from '@/core/fit';
 import { workoutSchema } from '@/core/schemas';
 import { breakDown, breakDownRun } from '@/core/workouts';
 import { writeFit, type FitRecording } from '@/dev/fit';
+
+import { decode } from '../decode';
 
 const startAt = Date.parse('2026-05-20T06:00:00Z');
 const km = (durationS, avgHr?, rest = {}) => ({ durationS, distanceM: 1000, avgHr, ...rest });
@@ -218,4 +220,17 @@ test.each([
     { seed: 5, numRuns: 300 },
   );
   expect(outcomes.size).toBe(2);
+});
+
+test('a large file is read in pieces with pauses, as if read whole, and damage still shows', async () => {
+  const laps = Array.from({ length: 120 }, (_, index) => km(300 + index, 120 + (index % 50)));
+  const bytes = writeFit({ startAt, laps, sampleEveryS: 1 });
+  const pause = vi.fn(async () => {});
+  const whole = await new FitParser().parseAsync(new Uint8Array(bytes).buffer);
+
+  expect(JSON.stringify(await decode(bytes, pause)) === JSON.stringify(whole.messages)).toBe(true);
+  expect(pause).toHaveBeenCalledTimes(3);
+
+  bytes[bytes.length - 5] ^= 1;
+  await expect(readFit(bytes)).rejects.toMatchObject({ code: 'damaged' });
 });

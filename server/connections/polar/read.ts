@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { z } from 'zod';
 
 import { addDays } from '@/core/dates';
@@ -29,7 +31,7 @@ async function fetchLaps(send: Send, url: string): Promise<Lap[] | undefined> {
   const file = await send({ url, responseType: 'arraybuffer' }).catch(nullOn(404));
   if (!(file instanceof Uint8Array)) return undefined;
   try {
-    return (await readFit(file)).intervals;
+    return (await readFit(file, { pause: setImmediate })).intervals;
   } catch (error) {
     if (error instanceof FitError) return undefined;
     throw error;
