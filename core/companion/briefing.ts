@@ -1,4 +1,5 @@
 import { recentTurns, type Turn } from '@/core/chat';
+import type { LocalDate } from '@/core/dates';
 import { sickDays } from '@/core/events';
 
 import { INSIGHT_TASK, INSTRUCTIONS } from './instructions';
@@ -18,10 +19,13 @@ import { workoutFacts } from './workout-facts';
 export interface Section {
   title: string;
   lines: string[];
+  /** Each line is one day's, and begins with its date. */
+  byDay?: true;
 }
 
 /** All that goes to the AI provider, apart from the person's question and file. */
 export interface Briefing {
+  today: LocalDate;
   instructions: string[];
   facts: Section[];
   turns: Turn[];
@@ -63,9 +67,10 @@ function factsOf(scope: Scope, own: { workout?: string[]; patterns: string[]; no
     { title: 'Summary', lines: summaryFacts(scope) },
     { title: 'Patterns', lines: own.patterns },
     { title: 'Events', lines: eventFacts(scope) },
-    { title: 'Daily values', lines: dailyFacts(scope) },
+    { title: 'Daily values', lines: dailyFacts(scope), byDay: true },
   ];
   return {
+    today,
     instructions: INSTRUCTIONS,
     facts: sections.filter(({ lines }) => lines.length > 0),
     units: [...new Set(scope.topics.flatMap(({ unit }) => unit ?? []))],

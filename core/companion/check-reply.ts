@@ -17,7 +17,7 @@ const MAX_REPLY_LENGTH = 20_000;
 const MOST_ROUNDING = 0.05;
 
 /** Models write Markdown whatever they are told, and it could part a number from its unit. */
-const plainText = (reply: string) =>
+export const plainText = (reply: string) =>
   reply
     .slice(0, MAX_REPLY_LENGTH)
     .replace(/[\0\ud800-\udfff]|\*\*|^#{1,6} /gmu, '')

@@ -1,7 +1,9 @@
 import type { Turn } from '@/core/chat';
 
 import type { Briefing } from './briefing';
-import { checkReply, type CheckedReply } from './check-reply';
+import { checkReply, plainText, type CheckedReply } from './check-reply';
+import { namedDays } from './named-days';
+import { dateOfLine } from './wording';
 
 export interface Prompt {
   system: string;
@@ -22,10 +24,16 @@ export const promptFor = (briefing: Briefing, question = briefing.task ?? ''): P
 export const attachedText = (text: string): string =>
   `<attachment>\n${text.replace(/<\/(?=\s*attachment)/gi, '<\\/')}\n</attachment>`;
 
-/** A file's figures are not the journal's, so they are marked like any other that is not. */
-export const checkAnswer = (reply: string, briefing: Briefing, question = ''): CheckedReply =>
-  checkReply(
-    reply,
-    [{ text: factsText(briefing) }, ...briefing.turns, { text: question }],
-    briefing.units,
+/**
+ * A file's figures are not the journal's, so they are marked like any other that is not. Ninety
+ * days hold nearly every likely figure somewhere, so a day vouches only when it is spoken of.
+ */
+export function checkAnswer(reply: string, briefing: Briefing, question = ''): CheckedReply {
+  const { facts, turns, today, units } = briefing;
+  const exchange = [...turns.slice(-2).map(({ text }) => text), question, plainText(reply)];
+  const isNamed = namedDays(exchange.join('\n\n'), today, units);
+  const vouching = facts.flatMap(({ lines, byDay }) =>
+    byDay ? lines.filter((line) => isNamed(dateOfLine(line))) : lines,
   );
+  return checkReply(reply, [{ text: vouching.join('\n') }, ...turns, { text: question }], units);
+}

@@ -19,6 +19,9 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 export const day = (date: LocalDate): string => `${WEEKDAYS[weekdayOf(date) - 1]} ${date}`;
 
+/** The date of a line that begins with a `day`. */
+export const dateOfLine = (line: string): LocalDate => line.slice(4, 14);
+
 export const days = ({ from, to }: DateSpan): string => (from === to ? from : `${from} to ${to}`);
 
 export const number = (value: number): string =>

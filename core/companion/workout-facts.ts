@@ -74,7 +74,7 @@ const resultText = (result: Outcome, say: Measures) =>
 
 const earlierText = (outcome: Outcome, hrvName: string, say: Measures) =>
   `Earlier session of the same shape, ${day(outcome.date)}: ${listed([
-    outcome.distanceM && say.distance(outcome.distanceM),
+    !outcome.shape && outcome.distanceM && say.distance(outcome.distanceM),
     resultText(outcome, say),
     `sleep ${outcome.sleepMin === null ? 'not recorded' : minutes(outcome.sleepMin)}`,
     outcome.hrvMs === null ? 'HRV not recorded' : `${hrvName} ${ms(outcome.hrvMs)}`,

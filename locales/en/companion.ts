@@ -66,8 +66,8 @@ export const companion = {
   },
   unverified: {
     title: 'Not from your journal: {{figures}}',
-    text_one: 'This figure was not in what was sent, so do not rely on it.',
-    text_other: 'These figures were not in what was sent, so do not rely on them.',
+    text_one: 'This figure was not sent, or not for that day, so do not rely on it.',
+    text_other: 'These figures were not sent, or not for those days, so do not rely on them.',
     withFile_one: 'If it is not in your file either, do not rely on it.',
     withFile_other: 'If they are not in your file either, do not rely on them.',
   },
@@ -102,7 +102,7 @@ export const companion = {
     textNamed: 'Answers come from an outside AI provider, {{host}}. Nothing is sent until you ask.',
     sent: {
       title: 'Sent with each question',
-      note: "This profile's daily health values and workouts of the last 90 days, recent messages, and any file you attach.",
+      note: "This profile's daily health values and workouts of the last 90 days, including those from device health, Intervals.icu, Polar and Hevy. Also recent messages, and any file you attach.",
     },
     withheld: {
       title: 'Never added',

@@ -214,3 +214,22 @@ test('a device chooses only among the dates that it is somewhere', () => {
     '2026-07-01',
   ]);
 });
+
+test.each([
+  ['You slept 6 h 40 min last night.', '', ['6 h 40 min']],
+  ['On 13 May you slept 6 h 40 min.', '', ['6 h 40 min']],
+  ['On 12 April you may have slept 6 h 40 min.', '', ['6 h 40 min']],
+  ['You slept 7 h 29 min last night.', '', []],
+  ['The Friday before last you slept 7 h 18 min.', '', []],
+  ['On 2026-05-12 you slept 6 h 40 min.', '', []],
+  ['On **May 12th** you slept 6 h 40 min.', '', []],
+  ['On the 12th of May: 6 h 40 min.', '', []],
+  ['One night in May 6 h 40 min was all.', '', []],
+  ['Am 12. Mai waren es 6 h 40 min.', '', []],
+  ['You slept 6 h 40 min.', 'and on 12 may?', []],
+])('a day vouches for a figure only when it is spoken of: %j', (reply, question, marked) => {
+  // Each night is a minute longer than the one before, and 12 May has 6 h 40 min.
+  const nights = Array.from({ length: 90 }, (_, index) => 360 + index);
+  const briefing = chatBriefing(journalWith({ entries: logged('sleep', nights) }));
+  expect(checkAnswer(reply, briefing, question).unverified.map(({ text }) => text)).toEqual(marked);
+});
