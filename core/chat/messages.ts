@@ -15,3 +15,17 @@ export const recentTurns = (messages: readonly MessageDraft[]): Turn[] =>
     .sort((a, b) => a.createdAt - b.createdAt)
     .slice(-RECENT_TURNS)
     .map(({ role, text, unverified }) => ({ role, text, unverified }));
+
+type Asked = Omit<MessageDraft, 'role' | 'unverified'>;
+
+/** The two messages of one exchange. `asked.id` is the id that the device gave the question. */
+export const exchangeMessages = (asked: Asked, reply: Omit<Turn, 'role'>): MessageDraft[] => [
+  { ...asked, id: messageId(asked.profileId, asked.id, 'user'), role: 'user', unverified: [] },
+  {
+    ...asked,
+    ...reply,
+    id: messageId(asked.profileId, asked.id, 'assistant'),
+    role: 'assistant',
+    createdAt: asked.createdAt + 1,
+  },
+];

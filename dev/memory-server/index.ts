@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { strToU8, zipSync } from 'fflate';
@@ -13,7 +13,9 @@ import { profileIdOf } from '@/core/records';
 import { fields } from '@/core/schemas';
 import { LOOPBACK } from '@/dev/ports';
 
+import { answerQuestion } from './companion';
 import { createMemoryJournal } from './journal';
+import { refusal, type Reply } from './reply';
 
 /** What to do to the next request for a route, such as "PUT /sync". */
 export interface Scripted {
@@ -27,13 +29,22 @@ export interface Scripted {
   loseReply?: boolean;
 }
 
-type Reply = [status: number, body?: unknown];
-type Body = { email?: string; token?: string; changes?: unknown; profileId?: string };
+type Body = {
+  email?: string;
+  token?: string;
+  changes?: unknown;
+  profileId?: string;
+  granted?: boolean;
+};
 
-const refusal = (status: number, code: string): Reply => [
-  status,
-  { code, message: `Refused: ${code}` },
-];
+/** A JSON body or the fields of a form. */
+async function readBody(request: IncomingMessage): Promise<Body> {
+  const type = request.headers['content-type'] ?? '';
+  const bytes = await buffer(request);
+  if (!type.startsWith('multipart/')) return JSON.parse(bytes.toString() || '{}') as Body;
+  const message = new Response(new Uint8Array(bytes), { headers: { 'content-type': type } });
+  return Object.fromEntries((await message.formData()) as unknown as Iterable<[string, unknown]>);
+}
 
 /** A backend without a database, for testing the app. One contract suite holds it to the real one. */
 export async function startMemoryServer(now: () => number = Date.now) {
@@ -96,6 +107,11 @@ export async function startMemoryServer(now: () => number = Date.now) {
           );
         return [200, zipSync({ 'journal.json': strToU8(JSON.stringify(wanted)) })];
       }
+      case 'PUT /companion/consent':
+        account.aiConsent = body.granted === true;
+        return [200, body];
+      case 'POST /companion/messages':
+        return answerQuestion({ journal, account, now: now() }, body);
       case 'DELETE /auth/session':
         sessions.delete(token);
         return [204];
@@ -111,7 +127,7 @@ export async function startMemoryServer(now: () => number = Date.now) {
   const server = createServer(async (request, response) => {
     const url = new URL(request.url ?? '/', 'http://localhost');
     const route = `${request.method} ${url.pathname}`;
-    const body = JSON.parse((await text(request).catch(() => '')) || '{}') as Body;
+    const body = await readBody(request).catch(() => ({}));
     requests.push(route);
     const index = script.findIndex((step) => step.route === route);
     const [step] = index < 0 ? [] : script.splice(index, 1);

@@ -42,10 +42,10 @@ export function createMemoryJournal(now: () => number) {
       return { ...page, changes: changesOf(account.id, after, upTo), account, serverTime: now() };
     },
 
-    push(accountId: string, changes: unknown[]): PushReply {
+    push(accountId: string, changes: unknown[], role: 'device' | 'server' = 'device'): PushReply {
       const { results, accepted } = judgePush(
         changes.map(checkChange),
-        { accountId, role: 'device' },
+        { accountId, role },
         (key) => records.get(keyText(key)),
       );
       for (const held of accepted) {

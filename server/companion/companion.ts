@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { hasPremium, type Account } from '@/core/account';
-import { messageId, type MessageDraft } from '@/core/chat';
+import { exchangeMessages, messageId } from '@/core/chat';
 import {
   chatBriefing,
   checkAnswer,
@@ -65,26 +65,17 @@ export function createCompanion(context: ServerContext) {
     // Both are stamped now and side by side, so that two devices' turns never interleave.
     const createdAt = Math.max(now(), ...journal.messages.map((message) => message.createdAt + 1));
     const workout = journal.workouts.find(({ id }) => id === question.workoutId);
-    const asked: MessageDraft = {
-      id: messageId(profile.id, question.id, 'user'),
+    const asked = {
+      id: question.id,
       profileId: profile.id,
-      role: 'user',
       text: question.text,
       workoutId: workout?.id ?? null,
       workoutDate: workout?.date ?? null,
       hadAttachment: question.attachment !== null,
-      unverified: [],
       date: journal.today,
       createdAt,
     };
-    const answered: MessageDraft = {
-      ...asked,
-      ...reply,
-      id: replyId,
-      role: 'assistant',
-      createdAt: createdAt + 1,
-    };
-    const edits = [put('chatMessage', asked), put('chatMessage', answered)];
+    const edits = exchangeMessages(asked, reply).map((message) => put('chatMessage', message));
     const results = await writeRecords(db, account.id, edits, now());
     if (results.some(({ status }) => status === 'refused')) {
       throw new HttpError(409, 'not_saved', 'The answer could not be saved to this profile.');

@@ -32,7 +32,7 @@ test("a release's paywall says that purchases are unavailable", async () => {
   expect(screen.queryByRole('button', { name: /Subscribe/ })).toBeNull();
 });
 
-test('a HEIC photo becomes a JPEG that leaves no copy, and a question shows while under way', async () => {
+test('a HEIC photo becomes a JPEG that leaves no copy, and a question shows until it is answered', async () => {
   const { server } = await renderApp({
     path({ user }) {
       Object.assign(user.account, { premiumStatus: 'active', aiConsent: true });
@@ -45,10 +45,14 @@ test('a HEIC photo becomes a JPEG that leaves no copy, and a question shows whil
   expect(mockResize).toHaveBeenCalledWith({ height: 2048 });
   expect(mockDeleted).toEqual(['picked.heic', 'copy.jpeg']);
 
-  server.script.push({ route: 'GET /sync', meanwhile: () => new Promise(() => {}) });
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  server.script.push({ route: 'GET /sync', meanwhile: () => held });
   await press('How was my week?');
   fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
     nativeEvent: { layout: { height: 600 } },
   });
   expect(await screen.findByTestId('user-message')).toHaveTextContent(/How was my week/);
+  release();
+  expect(await screen.findByTestId('assistant-message')).toHaveTextContent(/fixed reply/);
 });

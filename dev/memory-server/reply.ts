@@ -1,0 +1,6 @@
+export type Reply = [status: number, body?: unknown];
+
+export const refusal = (status: number, code: string): Reply => [
+  status,
+  { code, message: `Refused: ${code}` },
+];
