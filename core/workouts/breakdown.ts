@@ -1,7 +1,7 @@
 import { isWithin, type DateSpan, type LocalDate } from '@/core/dates';
 import { sickDays } from '@/core/events';
 import type { EntryDraft } from '@/core/metrics';
-import type { UnitSystem } from '@/core/schemas';
+import type { Source, UnitSystem } from '@/core/schemas';
 import type { TargetDraft, WorkoutDraft } from '@/core/training';
 
 import { paceOf, stretchOf, type Stretch } from './pace';
@@ -14,7 +14,14 @@ import {
   type Outcome,
   type Together,
 } from './similar';
-import { builtInSeries, thatDay, type DatedEvent, type HrvMeasure, type ThatDay } from './that-day';
+import {
+  builtInSeries,
+  readingProviders,
+  thatDay,
+  type DatedEvent,
+  type HrvMeasure,
+  type ThatDay,
+} from './that-day';
 import { zonesOf, type Zones } from './zones';
 
 export interface WorkoutJournal {
@@ -37,6 +44,8 @@ export interface Breakdown {
   session: Session;
   zones: Zones | null;
   day: ThatDay;
+  /** The providers behind the sleep, HRV and resting heart rates. */
+  credits: Source[];
   outcome: Outcome;
   /** Earlier sessions of the same shape, newest first. */
   earlier: Outcome[];
@@ -73,7 +82,8 @@ export function breakDown(workout: WorkoutDraft, journal: WorkoutJournal): Break
   const isReadable = (row: { profileId: string; date: LocalDate }) =>
     row.profileId === workout.profileId && isWithin(row.date, span);
   const workouts = journal.workouts.filter(isReadable);
-  const seriesOf = builtInSeries(workout.profileId, journal.entries.filter(isReadable));
+  const entries = journal.entries.filter(isReadable);
+  const seriesOf = builtInSeries(workout.profileId, entries);
   const bandOf = (one: WorkoutDraft) => ownBandFor(one, { workouts, targets });
 
   const before = workoutsBefore(workout, workouts);
@@ -107,6 +117,7 @@ export function breakDown(workout: WorkoutDraft, journal: WorkoutJournal): Break
     session,
     zones: zonesOf(workout),
     day,
+    credits: readingProviders(workout.profileId, entries),
     outcome,
     earlier,
     hrvMeasure,

@@ -1,7 +1,15 @@
+import { groupBy } from '@/core/collections';
 import { addDays, datesIn, spanEnding, type DailySeries, type LocalDate } from '@/core/dates';
 import { sickDays } from '@/core/events';
-import { builtInMetric, dailySeries, type BuiltInKey, type EntryDraft } from '@/core/metrics';
-import type { JournalEvent } from '@/core/schemas';
+import {
+  builtInMetric,
+  dailySeries,
+  dayValue,
+  type BuiltInKey,
+  type EntryDraft,
+} from '@/core/metrics';
+import { isProviderSource } from '@/core/records';
+import type { JournalEvent, Source } from '@/core/schemas';
 
 import { average, known } from './arithmetic';
 
@@ -40,6 +48,20 @@ export const builtInSeries =
   (profileId: string, entries: readonly EntryDraft[]): SeriesOf =>
   (key) =>
     dailySeries(builtInMetric(profileId, key), entries);
+
+const READINGS: readonly BuiltInKey[] = ['sleep', 'hrv_rmssd', 'hrv_sdnn', 'resting_heart_rate'];
+
+/** The providers whose values count on some day, since their terms ask for credit. */
+export function readingProviders(profileId: string, entries: readonly EntryDraft[]): Source[] {
+  const sources = READINGS.flatMap((key) => {
+    const metric = builtInMetric(profileId, key);
+    const own = entries.filter(({ metricId }) => metricId === metric.id);
+    return [...groupBy(own, ({ date }) => date).values()].flatMap(
+      (day) => dayValue(metric, day)?.source ?? [],
+    );
+  });
+  return [...new Set(sources)].filter(isProviderSource);
+}
 
 function baselineOf(value: number, earlier: readonly number[]): Reading['baseline'] {
   if (earlier.length < BASELINE_MIN_VALUES) return null;

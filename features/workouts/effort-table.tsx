@@ -19,7 +19,7 @@ import { numberText } from '@/services/format';
 import { i18n } from '@/services/i18n';
 
 import { gapSeconds, lengthText, paceClock, paceUnit } from './figure-text';
-import { distanceText } from './workout-display';
+import { distanceIn, distanceText } from './workout-display';
 
 const ROWS_AT_FIRST = 24;
 
@@ -44,7 +44,13 @@ const absent = (text: string): Cell => ({ text, tone: 'supporting', worded: true
 
 function sizeText({ kind, distanceM, durationS }: Segment, units: UnitSystem): string {
   if (distanceM === null) return clockText(durationS);
-  if (kind === 'split') return distanceText(distanceM, units, 2);
+  if (kind === 'split') {
+    // A watch that laps by the kilometre gives "1 km" to those who count miles too, not "0.62 mi".
+    const own = (['metric', 'imperial'] as const).find(
+      (system) => Math.abs(distanceIn(system, distanceM) - 1) < 0.005,
+    );
+    return distanceText(distanceM, own ?? units, 2);
+  }
   return `${lengthText({ unit: 'm', value: distanceM })}\n${clockText(durationS)}`;
 }
 

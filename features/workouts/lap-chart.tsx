@@ -57,7 +57,7 @@ function Bars({ plot: { bars, ticks }, small }: { plot: LapPlot; small?: boolean
           {!small &&
             number !== null &&
             number % numberEvery === 0 &&
-            (index < bars.length - 1 || weight > 0.7 * widest || efforts.length < MOST_NUMBERS) && (
+            (index < bars.length - 1 || weight > 0.7 * widest || number < 10) && (
               <Text
                 centered
                 variant="small"

@@ -9,9 +9,8 @@ import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { RADIUS } from '@/constants/theme';
-import type { LocalDate } from '@/core/dates';
 import { builtInMetric, type BuiltInKey } from '@/core/metrics';
-import { BASELINE_DAYS, type Reading, type ThatDay } from '@/core/workouts';
+import { BASELINE_DAYS, type Breakdown, type Reading } from '@/core/workouts';
 import { metricLook } from '@/features/metrics';
 import { useProfile } from '@/hooks/use-profile';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -121,7 +120,7 @@ function Rating({ metric, value }: { metric: 'energy' | 'stress'; value: number 
 }
 
 /** The night and the day of a workout, against the person's own baseline. */
-export function ThatDayCard({ date, day }: { date: LocalDate; day: ThatDay }) {
+export function ThatDayCard({ breakdown: { workout, day, credits } }: { breakdown: Breakdown }) {
   const { t } = useTranslation();
   const { sleep, hrv, restingHr, energy, stress, ill } = day;
   return (
@@ -132,7 +131,7 @@ export function ThatDayCard({ date, day }: { date: LocalDate; day: ThatDay }) {
           compact
           variant="soft"
           label={t('workouts.day.open')}
-          onPress={() => router.dismissTo(`/?date=${date}`)}
+          onPress={() => router.dismissTo(`/?date=${workout.date}`)}
         />
       }
     >
@@ -164,6 +163,13 @@ export function ThatDayCard({ date, day }: { date: LocalDate; day: ThatDay }) {
       {[sleep, hrv, restingHr].some((reading) => reading?.baseline) && (
         <Text variant="small" tone="quiet">
           {t('workouts.day.method', { days: BASELINE_DAYS })}
+        </Text>
+      )}
+      {credits.length > 0 && (
+        <Text variant="small" tone="quiet">
+          {t('workouts.day.credit', {
+            sources: credits.map((source) => t(`workouts.sources.${source}`)).join(', '),
+          })}
         </Text>
       )}
     </Card>

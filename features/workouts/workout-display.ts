@@ -51,5 +51,7 @@ export const workoutLine = (
   dotted(distanceM ? distanceText(distanceM, units) : null, durationText(durationS / 60));
 
 /** Garmin and Polar each ask to be named wherever their data is shown. */
-export const creditText = ({ deviceName, source }: WorkoutDraft): string =>
-  dotted(deviceName, i18n.t(`workouts.sources.${source}`));
+export function creditText({ deviceName, source }: WorkoutDraft): string {
+  const sourceName = i18n.t(`workouts.sources.${source}`);
+  return dotted(deviceName, !deviceName?.startsWith(sourceName) && sourceName);
+}

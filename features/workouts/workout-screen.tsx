@@ -47,7 +47,7 @@ function Sections({ alone }: { alone: Breakdown }) {
           <ExerciseCard key={exercise.name ?? ''} exercise={exercise} compared={compared} />
         ))}
       <ZonesCard zones={alone.zones} missing={missing} />
-      <ThatDayCard date={workout.date} day={alone.day} />
+      <ThatDayCard breakdown={alone} />
       {session.type !== 'summary' && (
         <Card title={t('workouts.earlier.title')}>
           <WhenLoaded read={history}>
