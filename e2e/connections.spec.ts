@@ -9,6 +9,7 @@ import { startTestBackend } from '@/dev/testing/test-backend';
 import { accounts } from '@/server/account/tables';
 import { grantPremium } from '@/server/premium';
 
+import { addSam, pinField, SAMS_PIN } from './account-steps';
 import { expect, expectAccessible, goOffline, openAs, returnToApp, test, today } from './fixtures';
 
 const cardOf = (page, name: string) => page.getByRole('group', { name });
@@ -26,14 +27,23 @@ test('acceptance 10: when Premium expires the connection shows paused and its wo
     events: [event],
   });
   await grantPremium(backend.context, user.account.id);
-  await openAs(page, user, '/connections');
+  await addSam(user);
+  await openAs(page, user);
+  await press(page, 'Sam');
+  await pinField(page).fill(SAMS_PIN);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await press(page, 'Connections');
   const card = cardOf(page, 'Intervals.icu');
+  // The app starts afresh on the way back, so the answer has to wait behind the PIN.
+  async function answerConsent(name) {
+    await press(card, 'Connect');
+    await page.getByRole('link', { name }).click();
+    await pinField(page).fill(SAMS_PIN);
+  }
 
-  await press(card, 'Connect');
-  await page.getByRole('link', { name: 'Deny' }).click();
+  await answerConsent('Deny');
   await expect(page.getByText('Access was not allowed')).toBeVisible();
-  await press(card, 'Connect');
-  await page.getByRole('link', { name: 'Allow' }).click();
+  await answerConsent('Allow');
   await expect(card).toContainText('Last sync');
   await expect(card).toContainText('1 activity came through Strava');
   await expect(page).toHaveURL('/connections');
