@@ -14,4 +14,3 @@ export const chatMessageSchema = profileRecord.extend({
   date: localDate,
   createdAt: instant,
 });
-export type ChatMessage = z.infer<typeof chatMessageSchema>;

@@ -16,7 +16,7 @@ export function estimateOneRepMax(weightKg: number, reps: number): number | null
 }
 
 /** Of the working sets alone. Null where there was nothing to measure. */
-export interface Lifts {
+interface Lifts {
   volumeKg: number | null;
   bestSet: GymSet | null;
   oneRepMaxKg: number | null;

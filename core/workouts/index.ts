@@ -1,7 +1,7 @@
 export * from '@/core/training';
 
 export * from './breakdown';
-export { classifyLaps, type LapKind } from './classify-laps';
+export { classifyLaps } from './classify-laps';
 export * from './gym';
 export * from './pace';
 export * from './run';

@@ -14,7 +14,7 @@ export const STAND_IN_REPLY =
 const API_KEY = 'stand-in-key';
 
 /** How to answer one call. */
-export interface ScriptedReply {
+interface ScriptedReply {
   content?: unknown;
   refusal?: string;
   finishReason?: string;

@@ -21,7 +21,7 @@ const EXERCISES = { bench_press: 0, deadlift: 8, pull_up: 21, squat: 28, unknown
 const MAKERS = { garmin: 1, polar: 123, development: 255 };
 const TIMER = { start: 0, stopAll: 4 };
 
-export interface FitLap {
+interface FitLap {
   durationS: number;
   distanceM: number;
   avgHr?: number | null;
@@ -31,7 +31,7 @@ export interface FitLap {
   pauseS?: number;
 }
 
-export interface FitSession {
+interface FitSession {
   startAt: number | Date;
   /** As the FIT profile names them: running, cycling, training… */
   sport?: string;

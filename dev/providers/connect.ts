@@ -9,7 +9,7 @@ import { providerLinks } from '@/server/connections/tables';
 
 type User = Pick<TestUser, 'api' | 'profileId' | 'stored'>;
 
-export const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Presses Allow on a stand-in's consent page, and returns what the app would be handed. */
 export async function giveConsent(

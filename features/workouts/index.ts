@@ -1,8 +1,8 @@
 import { deferred, deferredScreen } from '@/components/deferred';
 
 export { useTrainingSeries } from './use-training-series';
-export { useWorkout, useWorkouts } from './use-workouts';
-export { workoutLine, workoutName } from './workout-display';
+export { useWorkouts } from './use-workouts';
+export { workoutName } from './workout-display';
 export { WorkoutsDayCard } from './workouts-day-card';
 
 const views = () => import('./views');

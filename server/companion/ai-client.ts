@@ -111,5 +111,3 @@ export function createAiClient({ settings, log }: Pick<ServerContext, 'settings'
     },
   };
 }
-
-export type AiClient = NonNullable<ReturnType<typeof createAiClient>>;
