@@ -27,9 +27,15 @@ test('a picked FIT file is broken down in miles, takes a target and syncs', asyn
       ...[400, 404, 412].flatMap((time) => [mile(time), secondsAt(120, 480)]),
     ],
   });
+  const discard = jest.fn();
   jest
     .spyOn(files, 'pick')
-    .mockResolvedValue({ name: 'miles.fit', size: bytes.length, readBytes: async () => bytes });
+    .mockResolvedValue({
+      name: 'miles.fit',
+      size: bytes.length,
+      readBytes: async () => bytes,
+      discard,
+    });
   const { stored } = await renderApp({ path: '/workouts', records: (id) => [inMiles(id)] });
 
   fireEvent.press(await screen.findByText('Import a FIT file'));
@@ -44,6 +50,7 @@ test('a picked FIT file is broken down in miles, takes a target and syncs', asyn
   expect(screen.getByText('7 s slow')).toBeOnTheScreen();
   await waitFor(() => expect(stored('workoutTarget')).toHaveLength(1));
   expect(stored('workout')).toMatchObject([{ source: 'file_import', title: 'Mile répétitions' }]);
+  expect(discard).toHaveBeenCalledTimes(1);
 });
 
 test('a lift is no record while a session of years ago was heavier', async () => {
