@@ -13,6 +13,7 @@ export const escapeHtml = (text: string): string =>
 /** A plain page for a stand-in. `body` is HTML. */
 export const htmlPage = (title: string, body: string): string => `<!doctype html>
 <html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-<meta name="color-scheme" content="light dark"><title>${escapeHtml(title)}</title>
+<meta name="color-scheme" content="light dark"><link rel="icon" href="data:,">
+<title>${escapeHtml(title)}</title>
 <body style="font: 16px/1.5 system-ui; max-width: 36rem; margin: 2rem auto; padding: 0 1rem; overflow-wrap: anywhere">
 <h1>${escapeHtml(title)}</h1>${body}</body></html>`;

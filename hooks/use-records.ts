@@ -61,17 +61,14 @@ export function useRecords<T extends Exclude<RecordType, 'profile'>>(
   };
 }
 
-/** A few of one day's records. The caller renders again only when those very rows change. */
-export function useDayRecords<T extends DatedType>(
-  type: T,
-  date: LocalDate,
-  where: (row: Row<T>) => boolean,
-): readonly Row<T>[] {
-  const { documents, span, shardsIn } = useShards(type, date, date);
-  return useStore(
-    documents.cache,
-    useShallow((cache) => liveRows<T>(shardsIn(cache), span).filter(where)),
-  );
+/** Something small, worked out from a few days. The caller renders again only when it changes. */
+export function useFromRecords<T extends DatedType, Result>(type: T, { from, to }: DateSpan, select: (rows: Row<T>[]) => Result): Result {
+  const { documents, span, shardsIn } = useShards(type, from, to);
+  return useStore(documents.cache, useShallow((cache) => select(liveRows<T>(shardsIn(cache), span))));
+}
+
+export function useDayRecords<T extends DatedType>(type: T, date: LocalDate, where: (row: Row<T>) => boolean): readonly Row<T>[] {
+  return useFromRecords(type, { from: date, to: date }, (rows) => rows.filter(where));
 }
 
 /** The months (YYYY-MM, oldest first) in which the open profile has written a type. Reads none. */

@@ -89,7 +89,7 @@ export function BandLabels({ plot, frame }: { plot: Plot; frame: Frame }) {
     label,
     hue,
     centre: xOf((firstDay + lastDay) / 2, frame),
-    width: (label.length + 0.5) * LETTER_WIDTH * scale,
+    width: (label.length + 1) * LETTER_WIDTH * scale,
   }));
   return (
     <View aria-hidden style={{ width: frame.width, height: LINE_HEIGHT * scale }}>

@@ -13,11 +13,12 @@ import { dayText } from '@/services/format';
 import { readDay } from './chart-text';
 import type { TimeChartProps } from './chart-types';
 import { LineSwatch } from './line-swatch';
+import { OWN_LAYER } from './own-layer';
 import type { Plot } from './plot';
 import { useChosenDay, type Cursor } from './use-cursor';
 
 const styles = StyleSheet.create({
-  readout: { paddingTop: 0, paddingBottom: SPACE.sm, paddingHorizontal: 14, gap: SPACE.xxs },
+  readout: { paddingTop: 0, paddingBottom: SPACE.sm, paddingHorizontal: 14, gap: SPACE.xxs, ...OWN_LAYER },
   day: { minHeight: SIZE.touch, paddingVertical: SPACE.xxs, alignContent: 'center' },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { alignItems: 'baseline', rowGap: 0 },

@@ -7,6 +7,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { readDay, spokenDay } from './chart-text';
 import { clamp, columnWidth, dayAt, xOf, yOf, type Frame } from './geometry';
+import { OWN_LAYER } from './own-layer';
 import type { Plot } from './plot';
 import { useScrubInput } from './use-scrub-input';
 import { chosenDay, useChosenDay, type Cursor } from './use-cursor';
@@ -15,7 +16,7 @@ const DOT = 12;
 
 const useStyles = themedStyles((theme) => ({
   surface: { position: 'absolute', inset: 0, borderRadius: 6 },
-  cursor: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  cursor: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none', ...OWN_LAYER },
   column: {
     position: 'absolute',
     top: 0,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { addDays, isWithin, spanEnding, type DateSpan, type LocalDate } from '@/core/dates';
 import { sickDays } from '@/core/events';
@@ -47,6 +47,9 @@ export function useInsightData({ range, end, includeSickDays }: InsightView) {
   const yearSpan = yearEnd ? spanToRead(year) : spanEnding(today, 1);
   const yearRead = useSeriesBetween(yearSpan.from, yearSpan.to);
 
+  // Kept apart from the period on show, so that changing the range does not scan the year again.
+  const scanned = useMemo(() => (yearEnd ? { period: year, read: yearRead } : null), [yearEnd, year, yearRead]);
+
   const needed = spanToRead(period);
   const [opening] = useState(needed);
   const fromYear =
@@ -57,6 +60,6 @@ export function useInsightData({ range, end, includeSickDays }: InsightView) {
   return {
     period,
     read: fromYear ? yearRead : ownRead,
-    year: yearEnd ? { period: year, read: yearRead } : null,
+    year: scanned,
   };
 }

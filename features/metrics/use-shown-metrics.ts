@@ -1,8 +1,6 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { spanEnding, type LocalDate } from '@/core/dates';
-import { shownMetrics, type EntryDraft, type MetricDef } from '@/core/metrics';
-import { useRecords } from '@/hooks/use-records';
+import { shownMetrics, type MetricDef } from '@/core/metrics';
+import { useFromRecords, useRecords } from '@/hooks/use-records';
 
 import { useMetrics } from './use-metrics';
 
@@ -12,6 +10,5 @@ const RECENT_DAYS = 7;
 export function useShownMetrics(date: LocalDate): readonly MetricDef[] {
   const metrics = useMetrics();
   const stored = useRecords('metric').rows;
-  const { rows } = useRecords('entry', spanEnding(date, RECENT_DAYS));
-  return useShallow((recent: readonly EntryDraft[]) => shownMetrics(metrics, stored, recent))(rows);
+  return useFromRecords('entry', spanEnding(date, RECENT_DAYS), (recent) => shownMetrics(metrics, stored, recent));
 }

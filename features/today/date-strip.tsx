@@ -5,7 +5,7 @@ import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { addDays, datesIn, daysBetween, spanEnding, type LocalDate } from '@/core/dates';
-import { useDayRecords } from '@/hooks/use-records';
+import { useFromRecords } from '@/hooks/use-records';
 import { themedStyles } from '@/hooks/use-theme';
 import { dateText } from '@/services/format';
 
@@ -40,7 +40,7 @@ interface StripDayProps {
 function StripDay({ day, selected, onSelect }: StripDayProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const logged = useDayRecords('entry', day, () => true).length > 0;
+  const logged = useFromRecords('entry', { from: day, to: day }, (entries) => entries.length > 0);
   const name = dateText(day, 'full');
   return (
     <Tappable

@@ -14,7 +14,7 @@ import { sickDays } from '@/core/events';
 import type { MetricDef } from '@/core/metrics';
 import { HabitsDayBadge } from '@/features/habits';
 import { metricName } from '@/features/metrics';
-import { useDayRecords, useRecordMonths, useRecords } from '@/hooks/use-records';
+import { useFromRecords, useRecordMonths, useRecords } from '@/hooks/use-records';
 import { i18n } from '@/services/i18n';
 
 import { DayHighlights } from './day-highlights';
@@ -49,9 +49,8 @@ function SickDayBadge({ date }: { date: LocalDate }) {
 
 export function DayHero({ date, metrics }: Props) {
   const { t } = useTranslation();
-  const entries = useDayRecords('entry', date, ({ value }) => value !== null);
   const everLogged = useRecordMonths('entry').length > 0;
-  const blank = metrics.filter(({ id }) => !entries.some(({ metricId }) => metricId === id));
+  const blank = useFromRecords('entry', { from: date, to: date }, (entries) => metrics.filter(({ id }) => !entries.some((entry) => entry.metricId === id && entry.value !== null)));
   const total = metrics.length;
   const logged = total - blank.length;
 

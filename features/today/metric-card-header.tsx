@@ -17,7 +17,7 @@ import { dayValueText, ratingWord } from './day-value-text';
 
 const styles = StyleSheet.create({
   header: { gap: 0, minHeight: 50, justifyContent: 'flex-end' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingVertical: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingVertical: 2, paddingRight: 6 },
   value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
 });
 

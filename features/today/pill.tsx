@@ -36,12 +36,13 @@ interface PillProps extends TappableProps {
 
 export function Pill({ text, icon, hue, look, ...props }: PillProps) {
   const { hues, inset } = useTheme();
+  const narrow = useNarrow();
   const backgroundColor = { neutral: inset, washed: hues[hue].wash, filled: hues[hue].ink }[look];
   const tone = ({ neutral: 'supporting', washed: hue, filled: 'onInk' } as const)[look];
   return (
     <Tappable {...props} style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} tone={tone} size={18} />}
-      <Text variant="label" tone={tone} centered maxFontSizeMultiplier={1.5}>
+      <Text variant="label" tone={tone} centered maxFontSizeMultiplier={narrow ? 1.2 : 1.5}>
         {text}
       </Text>
     </Tappable>
