@@ -71,7 +71,7 @@ test('a history is imported, added to, given a goal and laid over sleep', async 
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Sleep' }).click();
   await button(page, 'Done').click();
   await expect(
-    page.getByRole('img', { name: /Weight: 28 days, from 80 kg to 82.7 kg.*Sleep: 7 days/ }),
+    page.getByRole('img', { name: /Weight: 84 days, from 80 kg to 88.3 kg.*Sleep: 7 days/ }),
   ).toBeVisible();
 });
 

@@ -234,7 +234,7 @@ test('patterns are found offline, and open as an overlay with their evidence', a
   await openInsight(page, user, linkedLife(), { events, on });
   await button(page, 'Compare with Energy').click();
   await goOffline(page);
-  await page.getByRole('radio', { name: '12 weeks' }).click();
+  await expect(page.getByRole('radio', { name: '12 weeks' })).toBeChecked();
 
   const readings = page.getByTestId('readings');
   const together = button(readings, 'Sleep and Energy tend to rise and fall together');

@@ -62,12 +62,23 @@ export function useRecords<T extends Exclude<RecordType, 'profile'>>(
 }
 
 /** Something small, worked out from a few days. The caller renders again only when it changes. */
-export function useFromRecords<T extends DatedType, Result>(type: T, { from, to }: DateSpan, select: (rows: Row<T>[]) => Result): Result {
+export function useFromRecords<T extends DatedType, Result>(
+  type: T,
+  { from, to }: DateSpan,
+  select: (rows: Row<T>[]) => Result,
+): Result {
   const { documents, span, shardsIn } = useShards(type, from, to);
-  return useStore(documents.cache, useShallow((cache) => select(liveRows<T>(shardsIn(cache), span))));
+  return useStore(
+    documents.cache,
+    useShallow((cache) => select(liveRows<T>(shardsIn(cache), span))),
+  );
 }
 
-export function useDayRecords<T extends DatedType>(type: T, date: LocalDate, where: (row: Row<T>) => boolean): readonly Row<T>[] {
+export function useDayRecords<T extends DatedType>(
+  type: T,
+  date: LocalDate,
+  where: (row: Row<T>) => boolean,
+): readonly Row<T>[] {
   return useFromRecords(type, { from: date, to: date }, (rows) => rows.filter(where));
 }
 

@@ -23,18 +23,22 @@ function roundAxis(low: number, high: number, smallestStep: number): Axis {
   return fits[0] ?? { min: low, max: high };
 }
 
+function wholeUnitsAxis(low: number, high: number, size: number): Axis {
+  const { min, max } = roundAxis(low / size, high / size, 1);
+  return { min: min * size, max: max * size };
+}
+
 function durationAxis(low: number, high: number): Axis {
   const short = MINUTE_STEPS.flatMap((step) => covering(low, high, step, Math.min(step, 5)));
   if (short[0] && short[0].max <= HOUR) return short[0];
   if (low >= 0 && high <= HOUR) return { min: 0, max: HOUR };
-  const hours = roundAxis(low / HOUR, high / HOUR, 1);
-  return { min: hours.min * HOUR, max: hours.max * HOUR };
+  return wholeUnitsAxis(low, high, HOUR);
 }
 
 /** An axis around some values whose ends and middle are round numbers. */
 export function axisFor(
   values: readonly number[],
-  { bounds, duration, format }: Pick<Quantity, 'bounds' | 'duration' | 'format'>,
+  { bounds, duration, largerUnit, format }: Omit<Quantity, 'name' | 'hue'>,
 ): Axis {
   const low = values.reduce((least, value) => Math.min(least, value), bounds?.min ?? Infinity);
   const high = values.reduce((most, value) => Math.max(most, value), bounds?.max ?? -Infinity);
@@ -43,6 +47,7 @@ export function axisFor(
   // A constant runs along the middle, unless that would put negative numbers under a zero.
   const margin = high - low < 1e-9 && Math.abs(low) >= 1 ? 1 : 0;
   if (duration) return durationAxis(low - margin, high + margin);
+  if (largerUnit && high - low > 1.5 * largerUnit) return wholeUnitsAxis(low, high, largerUnit);
   // Steps are no finer than values are written, or two labels would read the same.
   const whole = Math.floor(Math.max(-low, high));
   const fraction = FRACTIONS.find((step) => format(whole + step) !== format(whole));

@@ -18,7 +18,13 @@ import type { Plot } from './plot';
 import { useChosenDay, type Cursor } from './use-cursor';
 
 const styles = StyleSheet.create({
-  readout: { paddingTop: 0, paddingBottom: SPACE.sm, paddingHorizontal: 14, gap: SPACE.xxs, ...OWN_LAYER },
+  readout: {
+    paddingTop: 0,
+    paddingBottom: SPACE.sm,
+    paddingHorizontal: 14,
+    gap: SPACE.xxs,
+    ...OWN_LAYER,
+  },
   day: { minHeight: SIZE.touch, paddingVertical: SPACE.xxs, alignContent: 'center' },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { alignItems: 'baseline', rowGap: 0 },

@@ -6,9 +6,9 @@ import { addDays } from '@/core/dates';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { readDay, spokenDay } from './chart-text';
-import { clamp, columnWidth, dayAt, xOf, yOf, type Frame } from './geometry';
+import { clamp, columnWidth, xOf, yOf, type Frame } from './geometry';
 import { OWN_LAYER } from './own-layer';
-import type { Plot } from './plot';
+import { pointedDay, type Plot } from './plot';
 import { useScrubInput } from './use-scrub-input';
 import { chosenDay, useChosenDay, type Cursor } from './use-cursor';
 
@@ -55,7 +55,7 @@ export function ChartScrubber({ plot, frame, cursor }: Props) {
   const choose = (next: number) =>
     cursor.setState(addDays(plot.span.from, clamp(next, 0, plot.days - 1)));
   const input = useScrubInput({
-    moveTo: (x) => choose(dayAt(x, frame)),
+    moveTo: (x) => choose(pointedDay(x, plot, frame)),
     moveBy: (days) => choose(chosenDay(cursor.getState(), plot) + days),
   });
 

@@ -15,6 +15,8 @@ export interface Quantity {
   bounds?: { min: number; max: number };
   /** The values are minutes, so the axis steps by hours. */
   duration?: boolean;
+  /** How many make a larger unit, such as 14 for a stone. A long axis steps by whole ones. */
+  largerUnit?: number;
 }
 
 export interface ChartLine extends Quantity {

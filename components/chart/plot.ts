@@ -2,7 +2,7 @@ import { daysBetween, type DateSpan } from '@/core/dates';
 
 import { axisFor, type Axis } from './axis';
 import type { ChartBand, ChartLine, TimeChartProps } from './chart-types';
-import { samplesOf, type Sample } from './geometry';
+import { columnWidth, dayAt, samplesOf, type Frame, type Sample } from './geometry';
 
 export interface PlottedLine extends ChartLine {
   samples: Sample[];
@@ -53,6 +53,27 @@ export function plotOf({ span, lines, sharedAxis, target, bands = [] }: TimeChar
       .filter(({ firstDay, lastDay }) => firstDay <= lastDay)
       .sort((a, b) => a.firstDay - b.firstDay),
   };
+}
+
+/** Days narrower than this cannot be pointed at one by one. */
+const NARROWEST_DAY = 2;
+const REACH = 12;
+
+/** The day that a pointer means. Among narrow days that is the nearest with a value or an event. */
+export function pointedDay(x: number, { lines, bands }: Plot, frame: Frame): number {
+  const day = dayAt(x, frame);
+  const width = columnWidth(frame);
+  const inBand = bands.some(({ firstDay, lastDay }) => day >= firstDay && day <= lastDay);
+  if (width >= NARROWEST_DAY || inBand) return day;
+
+  let nearest = { day, distance: REACH / width };
+  for (const { samples } of lines) {
+    for (const sample of samples) {
+      const distance = Math.abs(sample.day - day);
+      if (distance < nearest.distance) nearest = { day: sample.day, distance };
+    }
+  }
+  return nearest.day;
 }
 
 /** Where the cursor rests until it is moved: on the latest value. */

@@ -78,6 +78,7 @@ export function quantityOf(type: BodyType) {
     hue: type.hue,
     format: (value: number) => valueText(type, value),
     formatTick: compound ? withoutLastUnit : undefined,
+    largerUnit: compound?.minorPerMajor,
   };
 }
 

@@ -17,6 +17,9 @@ export interface Reading {
   strength: string;
 }
 
+/** In fewer days than this, even a strong link often cannot be told from chance. */
+const FEW_DAYS = 42;
+
 const strengthOf = (size: number) => (size >= 0.5 ? 'strong' : size >= 0.3 ? 'moderate' : 'slight');
 
 /** Null when the two averages would read the same, which is no evidence to show. */
@@ -62,7 +65,10 @@ export function reasonsFor(pairs: readonly PairReading[], series: readonly Serie
     return {
       names: i18n.t('insight.readings.pair', { a: nameOf(pair.a), b: nameOf(pair.b) }),
       title: i18n.t(`insight.readings.${reason}.title`, words),
-      text: i18n.t(`insight.readings.${reason}.text`, words),
+      text:
+        reason === 'unclear' && pair.days < FEW_DAYS
+          ? i18n.t('insight.readings.unclear.fewDays')
+          : i18n.t(`insight.readings.${reason}.text`, words),
     };
   });
   return [...groupBy(reasons, ({ title, text }) => title + text).values()].flatMap((same) =>

@@ -48,7 +48,10 @@ export function useInsightData({ range, end, includeSickDays }: InsightView) {
   const yearRead = useSeriesBetween(yearSpan.from, yearSpan.to);
 
   // Kept apart from the period on show, so that changing the range does not scan the year again.
-  const scanned = useMemo(() => (yearEnd ? { period: year, read: yearRead } : null), [yearEnd, year, yearRead]);
+  const scanned = useMemo(
+    () => (yearEnd ? { period: year, read: yearRead } : null),
+    [yearEnd, year, yearRead],
+  );
 
   const needed = spanToRead(period);
   const [opening] = useState(needed);

@@ -2,14 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { LocalDate } from '@/core/dates';
-import { MAX_COMPARED, type Range } from '@/core/trends';
+import { MAX_COMPARED, rangeSpan, type Range } from '@/core/trends';
 import { usePreference } from '@/hooks/use-preference';
+import { useToday } from '@/hooks/use-today';
+
+import { lastDayOf, useLoggedMonths } from './use-logged-months';
 
 /** What the device remembers for the profile. */
 interface Remembered {
   /** Empty until the person has chosen. */
   seriesIds: readonly string[];
-  range: Range;
+  /** Null until the person has chosen. */
+  range: Range | null;
   /** The ranges that are drawn as a 7-day average. */
   averaged: readonly Range[];
 }
@@ -23,11 +27,11 @@ interface Passing {
   shiftedId: string | null;
 }
 
-export type InsightView = Remembered & Passing;
+export type InsightView = Remembered & Passing & { range: Range };
 export type ChangeView = (change: Partial<InsightView>) => void;
 
 // A year of daily values is a thicket, so that range starts out averaged.
-const FIRST_VISIT: Remembered = { seriesIds: [], range: '4w', averaged: ['1y'] };
+const FIRST_VISIT: Remembered = { seriesIds: [], range: null, averaged: ['1y'] };
 const LAUNCH: Passing = { end: null, includeSickDays: false, shiftedId: null };
 
 /** Opens the series that the address names, as in `/insight?series=metric:sleep,metric:mood`. */
@@ -50,14 +54,27 @@ function useSameIds(ids: readonly string[]): readonly string[] {
   return useMemo(() => text.split(',').filter(Boolean), [text]);
 }
 
+/** Four weeks are too few to show most patterns, so a comparison takes twelve if there are more. */
+function useFirstRange(seriesCount: number): Range {
+  const [firstMonth] = useLoggedMonths();
+  const { from } = rangeSpan('4w', useToday());
+  return seriesCount > 1 && firstMonth && lastDayOf(firstMonth) < from ? '12w' : '4w';
+}
+
 export function useInsightView(): [InsightView, ChangeView] {
   const [remembered, remember] = usePreference('insight', FIRST_VISIT);
   const [passing, setPassing] = useState(LAUNCH);
   const chosenIds = useSameIds(remembered.seriesIds);
-  const view = { ...remembered, ...passing, seriesIds: chosenIds };
+  const firstRange = useFirstRange(chosenIds.length);
+  const view = {
+    ...remembered,
+    ...passing,
+    seriesIds: chosenIds,
+    range: remembered.range ?? firstRange,
+  };
 
   const change: ChangeView = (changed) => {
-    const { seriesIds, range, averaged, ...rest } = { ...view, ...changed };
+    const { seriesIds, range, averaged, ...rest } = { ...remembered, ...passing, ...changed };
     setPassing(changed.seriesIds ? { ...rest, shiftedId: null } : rest);
     if (Object.keys(changed).some((key) => key in FIRST_VISIT))
       remember({ seriesIds, range, averaged });

@@ -10,5 +10,7 @@ const RECENT_DAYS = 7;
 export function useShownMetrics(date: LocalDate): readonly MetricDef[] {
   const metrics = useMetrics();
   const stored = useRecords('metric').rows;
-  return useFromRecords('entry', spanEnding(date, RECENT_DAYS), (recent) => shownMetrics(metrics, stored, recent));
+  return useFromRecords('entry', spanEnding(date, RECENT_DAYS), (recent) =>
+    shownMetrics(metrics, stored, recent),
+  );
 }

@@ -50,7 +50,11 @@ function SickDayBadge({ date }: { date: LocalDate }) {
 export function DayHero({ date, metrics }: Props) {
   const { t } = useTranslation();
   const everLogged = useRecordMonths('entry').length > 0;
-  const blank = useFromRecords('entry', { from: date, to: date }, (entries) => metrics.filter(({ id }) => !entries.some((entry) => entry.metricId === id && entry.value !== null)));
+  const blank = useFromRecords('entry', { from: date, to: date }, (entries) =>
+    metrics.filter(
+      ({ id }) => !entries.some((entry) => entry.metricId === id && entry.value !== null),
+    ),
+  );
   const total = metrics.length;
   const logged = total - blank.length;
 

@@ -101,6 +101,7 @@ export const insight = {
     unclear: {
       title: 'No clear day-to-day pattern',
       text: 'Nothing stands out from chance in this period. A slow or weekly link would not show here.',
+      fewDays: 'Nothing stands out from chance, but so few days can hide even a strong link.',
     },
     lookLonger: 'Look at {{range}}',
     shift: 'Draw {{name}} a day later',

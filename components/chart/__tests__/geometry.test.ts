@@ -6,7 +6,7 @@ import { addDays } from '@/core/dates';
 import { axisFor, ticksOf } from '../axis';
 import { dayAt, strokesOf, xOf } from '../geometry';
 import { placeLabels } from '../place-labels';
-import { plotOf } from '../plot';
+import { plotOf, pointedDay } from '../plot';
 
 const format = (value: number) => String(Number(value.toFixed(Math.abs(value) < 100 ? 1 : 0)));
 const frameOf = (days: number) => ({ width: 280, height: 204, inset: 10, days });
@@ -18,6 +18,7 @@ test.each([
   { values: [2, 2, 2], ticks: [3, 2, 1] },
   { values: [0, 0], ticks: [2, 1, 0] },
   { values: [345, 525], duration: true, ticks: [540, 420, 300] },
+  { values: [175, 234], largerUnit: 14, ticks: [252, 210, 168] },
   { values: [3, 4], bounds: { min: 1, max: 5 }, ticks: [5, 3, 1] },
 ])('the axis of $values', ({ values, ticks, ...quantity }) => {
   expect(ticksOf(axisFor(values, { ...quantity, format }))).toEqual(ticks);
@@ -37,6 +38,20 @@ test('an axis holds every value, under three different labels', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('among narrow days the pointer finds a value near it, and among wide ones a blank day too', () => {
+  const from = '2021-01-01';
+  const pointed = (days: number, day: number) => {
+    const plot = plotOf({
+      span: { from, to: addDays(from, days - 1) },
+      lines: [{ name: '', hue: 'action', format, values: new Map([[addDays(from, 20), 80]]) }],
+      bands: [{ from, to: addDays(from, 5), label: '', hue: 'caution' }],
+    });
+    return pointedDay(xOf(day, frameOf(days)), plot, frameOf(days));
+  };
+  expect([3, 12, 30, 200].map((day) => pointed(365, day))).toEqual([3, 20, 20, 200]);
+  expect(pointed(28, 21)).toBe(21);
 });
 
 test('lines have an axis each, unless they share one with the target', () => {

@@ -28,14 +28,12 @@ test('a picked FIT file is broken down in miles, takes a target and syncs', asyn
     ],
   });
   const discard = jest.fn();
-  jest
-    .spyOn(files, 'pick')
-    .mockResolvedValue({
-      name: 'miles.fit',
-      size: bytes.length,
-      readBytes: async () => bytes,
-      discard,
-    });
+  jest.spyOn(files, 'pick').mockResolvedValue({
+    name: 'miles.fit',
+    size: bytes.length,
+    readBytes: async () => bytes,
+    discard,
+  });
   const { stored } = await renderApp({ path: '/workouts', records: (id) => [inMiles(id)] });
 
   fireEvent.press(await screen.findByText('Import a FIT file'));
