@@ -26,7 +26,8 @@ CREATE TABLE "profiles" (
 	"pin_reset_at" bigint,
 	"hide_streaks" boolean NOT NULL,
 	"unit_system" text NOT NULL,
-	"created_at" bigint NOT NULL
+	"created_at" bigint NOT NULL,
+	"part_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "email_links" (
@@ -58,6 +59,7 @@ CREATE TABLE "goals" (
 	"type" text NOT NULL,
 	"direction" text NOT NULL,
 	"target" double precision NOT NULL,
+	"start_value" double precision NOT NULL,
 	"unit" text NOT NULL,
 	"start_date" date NOT NULL
 );
@@ -102,7 +104,9 @@ CREATE TABLE "chat_messages" (
 	"role" text NOT NULL,
 	"text" text NOT NULL,
 	"workout_id" uuid,
+	"workout_date" date,
 	"had_attachment" boolean NOT NULL,
+	"unverified" jsonb NOT NULL,
 	"created_at" bigint NOT NULL
 );
 --> statement-breakpoint
@@ -115,7 +119,37 @@ CREATE TABLE "connections" (
 	"mutation_id" uuid NOT NULL,
 	"provider" text NOT NULL,
 	"status" text NOT NULL,
-	"last_sync_at" bigint
+	"last_sync_at" bigint,
+	"syncing" boolean NOT NULL,
+	"problem" text,
+	"partial_access" boolean NOT NULL,
+	"unreadable" integer NOT NULL,
+	"withheld" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "oauth_states" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"sealed_credentials" text NOT NULL,
+	"connected_at" bigint NOT NULL,
+	"time_zone" text NOT NULL,
+	"cursor" jsonb,
+	"skipped" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"due_at" bigint,
+	"quiet_until" bigint DEFAULT 0 NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"lease_id" uuid,
+	"leased_until" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "experiments" (
@@ -157,7 +191,8 @@ CREATE TABLE "habits" (
 	"name" text NOT NULL,
 	"schedules" jsonb NOT NULL,
 	"reminder_time" text,
-	"active" boolean NOT NULL
+	"active" boolean NOT NULL,
+	"part_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "file_imports" (
@@ -169,6 +204,10 @@ CREATE TABLE "file_imports" (
 	"mutation_id" uuid NOT NULL,
 	"file_name" text NOT NULL,
 	"readings" integer NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"definition_ids" jsonb NOT NULL,
+	"replaced" jsonb NOT NULL,
 	"created_at" bigint NOT NULL
 );
 --> statement-breakpoint
@@ -229,6 +268,24 @@ CREATE TABLE "metrics" (
 	"aggregation" text NOT NULL,
 	"built_in" boolean NOT NULL,
 	"enabled" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkey_challenges" (
+	"challenge_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"counter" bigint NOT NULL,
+	"name" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	"last_used_at" bigint,
+	CONSTRAINT "passkeys_credential_id_unique" UNIQUE("credential_id")
 );
 --> statement-breakpoint
 CREATE TABLE "sync_epoch" (
@@ -297,6 +354,10 @@ ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_account_id_accounts_id
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oauth_states" ADD CONSTRAINT "oauth_states_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oauth_states" ADD CONSTRAINT "oauth_states_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_links" ADD CONSTRAINT "provider_links_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_links" ADD CONSTRAINT "provider_links_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "experiments" ADD CONSTRAINT "experiments_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "experiments" ADD CONSTRAINT "experiments_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_checks" ADD CONSTRAINT "habit_checks_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +375,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_account_id_accounts_id_fk" FOREIGN K
 ALTER TABLE "events" ADD CONSTRAINT "events_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metrics" ADD CONSTRAINT "metrics_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metrics" ADD CONSTRAINT "metrics_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_targets" ADD CONSTRAINT "workout_targets_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_targets" ADD CONSTRAINT "workout_targets_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -331,6 +394,9 @@ CREATE INDEX "chat_messages_account_id_seq_index" ON "chat_messages" USING btree
 CREATE INDEX "chat_messages_profile_id_date_index" ON "chat_messages" USING btree ("profile_id","date");--> statement-breakpoint
 CREATE INDEX "connections_account_id_seq_index" ON "connections" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "connections_profile_id_index" ON "connections" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "provider_links_due_at_index" ON "provider_links" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "provider_links_account_id_index" ON "provider_links" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "provider_links_profile_id_index" ON "provider_links" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "experiments_account_id_seq_index" ON "experiments" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "experiments_profile_id_index" ON "experiments" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "habit_checks_account_id_seq_index" ON "habit_checks" USING btree ("account_id","seq");--> statement-breakpoint
@@ -347,6 +413,7 @@ CREATE INDEX "events_account_id_seq_index" ON "events" USING btree ("account_id"
 CREATE INDEX "events_profile_id_index" ON "events" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "metrics_account_id_seq_index" ON "metrics" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "metrics_profile_id_index" ON "metrics" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "passkeys_account_id_index" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "tombstones_account_id_seq_index" ON "tombstones" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "workout_targets_account_id_seq_index" ON "workout_targets" USING btree ("account_id","seq");--> statement-breakpoint
 CREATE INDEX "workout_targets_profile_id_date_index" ON "workout_targets" USING btree ("profile_id","date");--> statement-breakpoint

@@ -1,1 +1,0 @@
-ALTER TABLE "goals" ADD COLUMN "start_value" double precision NOT NULL;
