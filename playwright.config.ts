@@ -11,6 +11,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'app', testIgnore: 'production.spec.ts' },
+    { name: 'release', testMatch: 'production.spec.ts' },
+  ],
   use: {
     viewport: PHONE,
     locale: 'en-GB',

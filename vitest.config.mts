@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // Each server test holds up to 36 of PostgreSQL's usual 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 3),
     projects: [
       {
         extends: true,

@@ -31,9 +31,9 @@ export const exportRoutes: Routes = (app, context) => {
 
   app.post(
     '/export',
-    { bodyLimit: MAX_EXPORT_REQUEST_BYTES, schema: { body: requestSchema.nullish() } },
+    { bodyLimit: MAX_EXPORT_REQUEST_BYTES, schema: { body: requestSchema } },
     async ({ account, body }, reply) => {
-      const { profileId, refused } = body ?? {};
+      const { profileId, refused } = body;
       if (profileId) await ownProfile(context.db, account.id, profileId);
       await spendQuota(context, QUOTA, account.id);
       if (running >= MAX_AT_ONCE) {

@@ -40,7 +40,6 @@ export function readRecords<T extends Exclude<RecordType, 'profile'>>(
   return selectRecords(db, type, sql`profile_id = ${profileId} ${within}`);
 }
 
-/** One statement reads one snapshot, so a record never shows both as a row and as a tombstone. */
 async function selectChanges(db: Queryable, selects: SQL[]): Promise<Change[]> {
   const { rows } = await db.execute<Pick<Change, keyof Change>>(
     sql`select type, row from (${unionAll(selects)}) as changes order by seq`,

@@ -22,21 +22,25 @@ import { pushChanges } from './write-records';
 
 const HEAD_START_DAYS = 35;
 
+/** Without it, a row rewritten between reading the counter and the page would be in neither form. */
+const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+
 export const syncRoutes: Routes = (app, context) => {
   const { db, now } = context;
 
   app.get(
     '/sync',
     { schema: { querystring: z.object({ cursor: z.string().regex(CURSOR_PATTERN).optional() }) } },
-    async ({ account, query }): Promise<PullReply> => {
-      const { after, upTo, ...page } = nextPage(query.cursor, await syncHead(db, account.id));
-      const changes = upTo > after ? await changesBetween(db, account.id, after, upTo) : [];
-      const ahead =
-        after === 0 && page.remaining > 0
-          ? await headStart(db, account.id, upTo, addDays(localDateOf(now()), -HEAD_START_DAYS))
-          : [];
-      return { ...page, changes: [...changes, ...ahead], account, serverTime: now() };
-    },
+    ({ account, query }) =>
+      db.transaction(async (tx): Promise<PullReply> => {
+        const { after, upTo, ...page } = nextPage(query.cursor, await syncHead(tx, account.id));
+        const changes = upTo > after ? await changesBetween(tx, account.id, after, upTo) : [];
+        const ahead =
+          after === 0 && page.remaining > 0
+            ? await headStart(tx, account.id, upTo, addDays(localDateOf(now()), -HEAD_START_DAYS))
+            : [];
+        return { ...page, changes: [...changes, ...ahead], account, serverTime: now() };
+      }, ONE_SNAPSHOT),
   );
 
   app.put(

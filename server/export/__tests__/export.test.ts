@@ -173,8 +173,8 @@ test('abandoned downloads give their connections back', async () => {
     );
 
   for (let attempt = 0; attempt < 5; attempt++) {
-    const headers = { authorization: `Bearer ${user.token}` };
-    const call = request(`${backend.url}/export`, { method: 'POST', headers }).end();
+    const headers = { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' };
+    const call = request(`${backend.url}/export`, { method: 'POST', headers }).end('{}');
     const [response] = await once(call, 'response');
     expect(response.statusCode).toBe(200);
     response.destroy();

@@ -99,3 +99,19 @@ test("expired tokens are cleaned away, but a deleted account's still answer 410"
   await expect(stayer.api.get('/sync')).rejects.toMatchObject({ status: 401 });
   await expect(leaver.api.get('/sync')).rejects.toMatchObject({ status: 410 });
 });
+
+test('a row that is rewritten during a pull is in that pull', async () => {
+  const { api, seed, profile } = await backend.createUser();
+  let pulling = true;
+  const rewriting = (async () => {
+    while (pulling) await seed([put('profile', profile)]);
+  })();
+  const counts = new Set();
+  try {
+    for (let pull = 0; pull < 60; pull++) counts.add((await api.get('/sync')).data.changes.length);
+  } finally {
+    pulling = false;
+    await rewriting;
+  }
+  expect([...counts]).toEqual([1]);
+});
