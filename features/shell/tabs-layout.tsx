@@ -56,7 +56,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (Platform.OS !== 'web') return;
     const timer = setTimeout(() => {
       const { routes, index } = navigation.getState();
-      if (routes[index]?.name === 'index') navigation.preload('insight');
+      // Under a form it would disturb the browser's history while Back is being held.
+      if (navigation.isFocused() && routes[index]?.name === 'index') navigation.preload('insight');
     }, PREPARE_INSIGHT_AFTER_MS);
     return () => clearTimeout(timer);
   }, [navigation]);
