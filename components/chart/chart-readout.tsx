@@ -15,7 +15,7 @@ import type { TimeChartProps } from './chart-types';
 import { LineSwatch } from './line-swatch';
 import { OWN_LAYER } from './own-layer';
 import type { Plot } from './plot';
-import { useChosenDay, type Cursor } from './use-cursor';
+import { useWordedDay, type Cursor } from './use-cursor';
 
 const styles = StyleSheet.create({
   readout: {
@@ -39,7 +39,7 @@ interface Props extends Pick<TimeChartProps, 'dayAction'> {
 /** The chosen day's values and events. With a swatch for each line, it is the legend too. */
 export function ChartReadout({ plot, cursor, dayAction }: Props) {
   const today = useToday();
-  const { date, lines, bands } = readDay(plot, useChosenDay(cursor, plot));
+  const { date, lines, bands } = readDay(plot, useWordedDay(cursor, plot));
   return (
     <Inset testID="chart-readout" style={styles.readout}>
       <Row>

@@ -10,7 +10,7 @@ import { clamp, columnWidth, xOf, yOf, type Frame } from './geometry';
 import { OWN_LAYER } from './own-layer';
 import { pointedDay, type Plot } from './plot';
 import { useScrubInput } from './use-scrub-input';
-import { chosenDay, useChosenDay, type Cursor } from './use-cursor';
+import { chosenDay, useChosenDay, useWordedDay, type Cursor } from './use-cursor';
 
 const DOT = 12;
 
@@ -49,7 +49,8 @@ export function ChartScrubber({ plot, frame, cursor }: Props) {
   const { hues } = useTheme();
   const { t } = useTranslation();
   const day = useChosenDay(cursor, plot);
-  const reading = readDay(plot, day);
+  const date = addDays(plot.span.from, day);
+  const wordedDay = useWordedDay(cursor, plot);
   const width = clamp(columnWidth(frame), 3, 24);
 
   const choose = (next: number) =>
@@ -64,7 +65,7 @@ export function ChartScrubber({ plot, frame, cursor }: Props) {
       <View style={[styles.cursor, { transform: [{ translateX: xOf(day, frame) }] }]}>
         <View style={[styles.column, { width, left: -width / 2 }]} />
         {plot.lines.map(({ values, axis, hue }, index) => {
-          const value = values.get(reading.date);
+          const value = values.get(date);
           if (value === undefined) return null;
           const transform = [{ translateY: yOf(value, axis, frame) }];
           return (
@@ -78,8 +79,8 @@ export function ChartScrubber({ plot, frame, cursor }: Props) {
         aria-label={t('insight.chart.day')}
         aria-valuemin={1}
         aria-valuemax={plot.days}
-        aria-valuenow={day + 1}
-        aria-valuetext={spokenDay(reading)}
+        aria-valuenow={wordedDay + 1}
+        aria-valuetext={spokenDay(readDay(plot, wordedDay))}
         style={[styles.surface, input.style]}
       />
     </>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { daysBetween, isWithin, type LocalDate } from '@/core/dates';
@@ -18,3 +18,7 @@ export const chosenDay = (date: LocalDate | null, plot: Plot): number =>
 
 export const useChosenDay = (cursor: Cursor, plot: Plot): number =>
   chosenDay(useStore(cursor), plot);
+
+/** The same day for what is put into words, which may follow the cursor a frame later. */
+export const useWordedDay = (cursor: Cursor, plot: Plot): number =>
+  chosenDay(useDeferredValue(useStore(cursor)), plot);
