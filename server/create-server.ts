@@ -8,7 +8,7 @@ import { requireSessions } from './auth/sessions';
 import { companionRoutes } from './companion/routes';
 import { connectionRoutes } from './connections/routes';
 import type { App, OutsideWorld, Routes, ServerContext } from './context';
-import { migrateDatabase, openDatabase } from './db';
+import { inStartingTurn, migrateDatabase, openDatabase } from './db';
 import { exportRoutes } from './export/routes';
 import { healthRoutes } from './health/routes';
 import { answerError } from './http/errors';
@@ -50,7 +50,7 @@ export async function createServer(world: OutsideWorld, webRoot?: string) {
   const db = openDatabase(settings.DATABASE_URL, report);
   await migrateDatabase(db);
   await ensureEpoch(db);
-  const jobs = await startJobs(settings.DATABASE_URL, report);
+  const jobs = await inStartingTurn(db, () => startJobs(settings.DATABASE_URL, report));
   app.addHook('onClose', async () => {
     await jobs.stop({ timeout: 10_000 });
     await db.$client.end();
@@ -67,7 +67,12 @@ export async function createServer(world: OutsideWorld, webRoot?: string) {
   await serveWebApp(app, webRoot);
   app.register(async (api: App) => {
     requireSessions(api, context);
-    for (const routes of RESOURCES) api.register(async (scope: App) => routes(scope, context));
+    // Resources create their job queues, which deadlocks when two instances do it at once.
+    await inStartingTurn(db, async () => {
+      for (const routes of RESOURCES) {
+        await api.register(async (scope: App) => routes(scope, context));
+      }
+    });
   });
   return { app, context };
 }

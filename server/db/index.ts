@@ -7,7 +7,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const MIGRATIONS = 'server/db/migrations';
-const MIGRATION_LOCK = 7_741_001;
+const STARTING_LOCK = 7_741_001;
 
 export function openDatabase(url: string, onError: (error: Error) => void): Database {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
@@ -18,12 +18,15 @@ export function openDatabase(url: string, onError: (error: Error) => void): Data
 }
 
 /** Instances that start together take turns; closing the connection frees the lock. */
-export async function migrateDatabase(db: Database): Promise<void> {
+export async function inStartingTurn<T>(db: Database, task: () => Promise<T>): Promise<T> {
   const client = await db.$client.connect();
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS });
+    await client.query('select pg_advisory_lock($1)', [STARTING_LOCK]);
+    return await task();
   } finally {
     client.release(true);
   }
 }
+
+export const migrateDatabase = (db: Database): Promise<void> =>
+  inStartingTurn(db, () => migrate(db, { migrationsFolder: MIGRATIONS }));
