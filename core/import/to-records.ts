@@ -46,28 +46,17 @@ export function* toRecords(readings: readonly Reading[], profileId: string): Wor
     const id = idOf(reading, source);
     const sortKey = exported?.sortKey ?? (time ? secondsOf(time) : 0) + place;
     const externalId = exported?.externalId ?? null;
+    const common = { id, profileId, date, source, sortKey, externalId, importId: null };
     const row: ReadingRow =
       target.kind === 'metric'
         ? {
-            id,
-            profileId,
-            date,
-            source,
-            sortKey,
-            externalId,
-            importId: null,
+            ...common,
             metricId: target.id,
             value: exported ? exported.value : amount.value,
             emotions: exported?.emotions ?? null,
           }
         : {
-            id,
-            profileId,
-            date,
-            source,
-            sortKey,
-            externalId,
-            importId: null,
+            ...common,
             type: target.id,
             value: amount.value,
             unit: amount.unit,
