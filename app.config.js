@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const withPrivacyLink = require('./plugins/with-privacy-link');
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const domain = serverUrl?.startsWith('https:') ? new URL(serverUrl).hostname : undefined;
@@ -51,6 +52,7 @@ module.exports = ({ projectRoot }) => {
       'expo-localization',
       'expo-web-browser',
       'react-native-health-connect',
+      withPrivacyLink,
       [
         '@kingstinct/react-native-healthkit',
         {

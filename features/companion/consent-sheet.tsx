@@ -1,14 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { IconTile } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
+import { Point } from '@/components/point';
 import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
 import type { Disclosure } from '@/core/companion';
 import { useSession } from '@/hooks/use-session';
 import { errorText } from '@/services/error-text';
@@ -22,8 +19,6 @@ const POINTS = [
   { key: 'withheld', icon: 'lock-closed', hue: 'action' },
   { key: 'choice', icon: 'toggle', hue: 'plum' },
 ] as const;
-
-const styles = StyleSheet.create({ point: { alignItems: 'flex-start' } });
 
 interface Props {
   subject?: Subject;
@@ -56,15 +51,13 @@ export function ConsentSheet({ subject, onAgreed, onClose }: Props) {
     >
       <Card>
         {POINTS.map(({ key, icon, hue }) => (
-          <Row key={key} gap="sm" style={styles.point}>
-            <IconTile name={icon} hue={hue} size={34} />
-            <Column fill>
-              <Text variant="label">{t(`companion.consent.${key}.title`)}</Text>
-              <Text variant="note" tone="supporting">
-                {t(`companion.consent.${key}.note`)}
-              </Text>
-            </Column>
-          </Row>
+          <Point
+            key={key}
+            icon={icon}
+            hue={hue}
+            title={t(`companion.consent.${key}.title`)}
+            note={t(`companion.consent.${key}.note`)}
+          />
         ))}
         <WhatIsSentButton variant="soft" subject={subject} onLeave={onClose} />
       </Card>

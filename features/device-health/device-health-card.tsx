@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { localDateOf } from '@/core/dates';
+import { PrivacyLink } from '@/features/privacy';
 import { useProfile } from '@/hooks/use-profile';
 import { useProfiles } from '@/hooks/use-records';
 import { useServices } from '@/hooks/use-services';
@@ -108,6 +109,7 @@ export function DeviceHealthCard() {
           text={t('deviceHealth.needsPhone.text')}
         />
       )}
+      <PrivacyLink />
     </Card>
   );
 }

@@ -5,40 +5,18 @@ import { Avatar } from '@/components/avatar';
 import { HeroCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
-import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
-import type { HueName, IconName } from '@/constants/theme';
 import { PremiumStatusRow } from '@/features/premium';
 import { recentPinResetText } from '@/features/profiles';
 import { useProfile } from '@/hooks/use-profile';
 import { useSlots } from '@/hooks/use-slots';
 import { useToday } from '@/hooks/use-today';
 
-const LINKS = {
-  metrics: { icon: 'options', hue: 'teal' },
-  habits: { icon: 'checkmark-done', hue: 'done' },
-  experiments: { icon: 'flask', hue: 'plum' },
-  events: { icon: 'calendar', hue: 'energy' },
-  workouts: { icon: 'barbell', hue: 'mood' },
-  connections: { icon: 'link', hue: 'water' },
-  settings: { icon: 'settings', hue: 'slate' },
-} satisfies Record<string, { icon: IconName; hue: HueName }>;
-
-function LinkRow({ to }: { to: keyof typeof LINKS }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      {...LINKS[to]}
-      title={t(`more.links.${to}.title`)}
-      note={t(`more.links.${to}.note`)}
-      onPress={() => router.push(`/${to}`)}
-    />
-  );
-}
+import { LinkRow } from './link-row';
 
 function ProfileHeader() {
   const { t } = useTranslation();
@@ -82,6 +60,7 @@ export function MoreScreen() {
       <RowGroup title={t('more.account')}>
         <PremiumStatusRow />
         <LinkRow to="settings" />
+        <LinkRow to="privacy" />
       </RowGroup>
       {MoreFooter && <MoreFooter />}
     </Screen>

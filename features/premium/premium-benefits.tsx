@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
-import { Text } from '@/components/text';
+import { Point } from '@/components/point';
 
 export const BENEFITS = [
   { key: 'companion', icon: 'chatbubble-ellipses', hue: 'action', route: '/companion' },
@@ -13,14 +11,12 @@ export const BENEFITS = [
 export function PremiumBenefits() {
   const { t } = useTranslation();
   return BENEFITS.map(({ key, icon, hue }) => (
-    <Row key={key} gap="sm">
-      <IconTile name={icon} hue={hue} size={38} />
-      <Column fill>
-        <Text variant="label">{t(`premium.benefits.${key}.title`)}</Text>
-        <Text variant="note" tone="supporting">
-          {t(`premium.benefits.${key}.note`)}
-        </Text>
-      </Column>
-    </Row>
+    <Point
+      key={key}
+      icon={icon}
+      hue={hue}
+      title={t(`premium.benefits.${key}.title`)}
+      note={t(`premium.benefits.${key}.note`)}
+    />
   ));
 }

@@ -8,8 +8,9 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { SIZE, type HueName, type IconName } from '@/constants/theme';
+import { SIZE } from '@/constants/theme';
 import { AiConsentRow } from '@/features/companion';
+import { LinkRow } from '@/features/more';
 import { PinSettingsRow } from '@/features/profiles';
 import { ReminderSettingsRow } from '@/features/reminders';
 import { SignOutButton, SyncStatusRow } from '@/features/sync';
@@ -18,24 +19,6 @@ import { useAccount } from '@/hooks/use-session';
 
 import { DeletionRows } from './deletion-rows';
 import { HideStreaksRow, UnitsRow } from './display-rows';
-
-const LINKS = {
-  export: { icon: 'share-outline', hue: 'water' },
-  import: { icon: 'download-outline', hue: 'teal' },
-  passkeys: { icon: 'finger-print', hue: 'action' },
-} satisfies Record<string, { icon: IconName; hue: HueName }>;
-
-function LinkRow({ to }: { to: keyof typeof LINKS }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      {...LINKS[to]}
-      title={t(`settings.links.${to}.title`)}
-      note={t(`settings.links.${to}.note`)}
-      onPress={() => router.push(`/${to}`)}
-    />
-  );
-}
 
 function ProfileRow() {
   const { t } = useTranslation();

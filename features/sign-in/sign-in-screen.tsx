@@ -11,6 +11,7 @@ import { Notice } from '@/components/notice';
 import { WelcomeFrame } from '@/components/welcome-frame';
 import { fields } from '@/core/schemas';
 import { PasskeySignInButton } from '@/features/passkeys';
+import { PrivacyLink } from '@/features/privacy';
 import { useServices } from '@/hooks/use-services';
 import { useSlots } from '@/hooks/use-slots';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -37,7 +38,12 @@ export function SignInScreen() {
   if (state.status === 'open') return <Redirect href="/" />;
 
   const send = handleSubmit(({ email }) => request.mutate(email));
-  const footer = SignInFooter && <SignInFooter />;
+  const footer = (
+    <>
+      <PrivacyLink />
+      {SignInFooter && <SignInFooter />}
+    </>
+  );
   const failure = request.isError && <Notice kind="error" title={errorText(request.error)} />;
 
   if (sentTo) {

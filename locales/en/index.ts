@@ -14,6 +14,7 @@ import { metrics } from './metrics';
 import { more } from './more';
 import { passkeys } from './passkeys';
 import { premium } from './premium';
+import { privacy } from './privacy';
 import { profiles } from './profiles';
 import { reminders } from './reminders';
 import { settings } from './settings';
@@ -39,6 +40,7 @@ export const en = {
   more,
   passkeys,
   premium,
+  privacy,
   profiles,
   reminders,
   settings,

@@ -10,6 +10,10 @@ export const more = {
     events: { title: 'Events', note: 'Illness, travel and other days' },
     workouts: { title: 'Workouts', note: 'Laps, pace and heart-rate zones' },
     connections: { title: 'Connections', note: 'Health and training apps' },
-    settings: { title: 'Settings', note: 'Privacy, units and your data' },
+    settings: { title: 'Settings', note: 'PIN, units, export and deletion' },
+    privacy: { title: 'Privacy', note: 'What is kept, and who receives it' },
+    export: { title: 'Export', note: 'A zip of JSON and CSV files' },
+    import: { title: 'Import', note: 'History from another app' },
+    passkeys: { title: 'Passkeys', note: 'Sign in without an email' },
   },
 };

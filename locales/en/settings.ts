@@ -10,11 +10,6 @@ export const settings = {
     metric: { name: 'Metric', examples: 'kg, cm, km and ml' },
     imperial: { name: 'Imperial', examples: 'lb, in, miles and fl oz' },
   },
-  links: {
-    export: { title: 'Export', note: 'A zip of JSON and CSV files' },
-    import: { title: 'Import', note: 'History from another app' },
-    passkeys: { title: 'Passkeys', note: 'Sign in without an email' },
-  },
   deletion: {
     word: 'DELETE',
     label: 'Type {{word}} to confirm',

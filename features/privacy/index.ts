@@ -1,0 +1,7 @@
+import { deferredScreen } from '@/components/deferred';
+
+export { PrivacyLink } from './privacy-link';
+
+export const PrivacyScreen = deferredScreen(
+  async () => (await import('./privacy-screen')).PrivacyScreen,
+);
