@@ -54,9 +54,7 @@ export const layoutFaults = (page) =>
       'button, input, textarea, a, [role=button], [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab]';
     const small = [...document.querySelectorAll(controls)].filter(shown).filter((node) => {
       const { width, height } = node.getBoundingClientRect();
-      // Seven days cannot each be 44 wide inside the gutters of a 320-point screen.
-      const isDayOfWeek = innerWidth < 390 && /^\w+day\b/.test(nameOf(node));
-      return height < 43.5 || width < (isDayOfWeek ? 32 : 43.5);
+      return height < 43.5 || width < 43.5;
     });
     const clipped = [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
       .filter(shown)

@@ -4,10 +4,17 @@ import { startSignedIn } from '@/dev/testing/browser';
 import { selectRecords, writeRecords } from '@/server/sync';
 import { sql } from 'drizzle-orm';
 
-import { accessibilityFaults, expect, test } from './fixtures';
+import { accessibilityFaults, expect, openAs, test } from './fixtures';
 import { journalPaths, layoutFaults } from './screen-steps';
 
-const SIGNED_OUT = ['/sign-in', '/verify?token=x', '/verify', '/verify-pin-reset', '/nowhere'];
+const SIGNED_OUT = [
+  '/sign-in',
+  '/verify?token=x',
+  '/verify',
+  '/verify-pin-reset',
+  '/privacy',
+  '/nowhere',
+];
 
 async function expectFinished(page, path) {
   await page.goto(path);
@@ -52,3 +59,33 @@ for (const [colorScheme, width] of [
     for (const path of await journalPaths(backend, demoUser)) await expectFinished(page, path);
   });
 }
+
+test('a calendar’s days fit a thumb on narrow phones, in a card and in a sheet', async ({
+  page,
+  user,
+}) => {
+  const habit = {
+    id: crypto.randomUUID(),
+    profileId: user.profileId,
+    name: 'Walk',
+    schedules: [{ from: '2024-01-01', weekdays: [1] }],
+    reminderTime: null,
+    active: true,
+  };
+  await user.seed([put('habit', habit)]);
+  async function expectWideDays() {
+    const day = (name) => page.getByRole('button', { name }).first();
+    for (const width of [320, 360, 375]) {
+      await page.setViewportSize({ width, height: 844 });
+      await expect(day(/^Monday,/)).toBeInViewport({ ratio: 1 });
+      await expect(day(/^Sunday,/)).toBeInViewport({ ratio: 1 });
+      expect(await layoutFaults(page), `${width} wide`).toEqual([]);
+    }
+  }
+
+  await openAs(page, user, `/habits/${habit.id}`);
+  await expectWideDays();
+  await page.getByRole('button', { name: 'Edit habit' }).click();
+  await page.getByRole('button', { name: /^First day/ }).click();
+  await expectWideDays();
+});

@@ -13,6 +13,7 @@ import { useToday } from '@/hooks/use-today';
 import { dateText } from '@/services/format';
 
 import { CalendarDay, CalendarDaysContext, type CalendarDays } from './calendar-day';
+import { useWeekWide } from './week-width';
 
 const MONDAY_TO_SUNDAY = datesIn({ from: '2024-01-01', to: '2024-01-07' });
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
@@ -50,6 +51,7 @@ interface Props extends CalendarDays {
 export function MonthCalendar({ onMonthChange, ...days }: Props) {
   const { t } = useTranslation();
   const today = useToday();
+  const weekWide = useWeekWide('week');
   const [month, setMonth] = useState(monthOf(days.selected ?? today));
   const first = monthOf(days.min ?? '1900-01-01');
   const last = monthOf(days.max ?? '2199-12-31');
@@ -67,7 +69,7 @@ export function MonthCalendar({ onMonthChange, ...days }: Props) {
   };
 
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" style={weekWide}>
       <Row style={styles.tight}>
         {stepButton(-12, 'play-back-outline', t('common.calendar.previousYear'))}
         {stepButton(-1, 'chevron-back', t('common.calendar.previousMonth'))}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MonthCalendar, type DayMark } from '@/components/calendar';
+import { MonthCalendar, useWeekWide, type DayMark } from '@/components/calendar';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { WhenLoaded } from '@/components/when-loaded';
@@ -17,6 +17,7 @@ import { useToggleCheck } from './use-toggle-check';
 export function HabitCalendar({ habit }: { habit: HabitDef }) {
   const { t } = useTranslation();
   const today = useToday();
+  const weekWide = useWeekWide('holder');
   const toggle = useToggleCheck(habit);
   const [month, setMonth] = useState(monthOf(today));
   const span = spanOfMonth(month);
@@ -29,7 +30,7 @@ export function HabitCalendar({ habit }: { habit: HabitDef }) {
     isDue(habit, date) ? toggle(date) : showToast({ text: t('habits.detail.notDue') });
 
   return (
-    <Card>
+    <Card style={weekWide}>
       {checks.status === 'failed' && <WhenLoaded read={checks}>{null}</WhenLoaded>}
       <MonthCalendar
         min={habitStart(habit)}
