@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ContextType, ReactNode } from 'react';
+import { use, type ContextType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/button';
+import { WEEK_HOLDER_WIDTH } from '@/components/calendar';
 import { Column } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Heading, Text } from '@/components/text';
@@ -15,6 +16,8 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useCovered } from '@/hooks/use-covered';
 import { themedStyles } from '@/hooks/use-theme';
 import { toasts } from '@/services/toasts';
+
+import { SheetOverlayContext } from './sheet-overlay';
 
 export interface SheetProps {
   title: string;
@@ -42,7 +45,6 @@ const useStyles = themedStyles((theme) => ({
     pointerEvents: 'box-none',
   },
   sheet: {
-    marginHorizontal: SPACE.sm,
     borderRadius: RADIUS.hero,
     overflow: 'hidden',
     backgroundColor: theme.page,
@@ -72,10 +74,12 @@ function LatestFailure() {
 export function FloatingSheet({ title, text, closeLabel, onClose, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const overlay = use(SheetOverlayContext);
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const top = insets.top + SPACE.lg;
   const bottom = insets.bottom + SPACE.sm;
+  const marginHorizontal = Math.max(0, Math.min(SPACE.sm, (width - WEEK_HOLDER_WIDTH) / 2));
   // A modal would show above the PIN lock.
   if (useCovered()) return null;
 
@@ -105,7 +109,7 @@ export function FloatingSheet({ title, text, closeLabel, onClose, children }: Sh
             backgroundComponent={null}
             handleComponent={Handle}
             onClose={onClose}
-            style={styles.sheet}
+            style={[styles.sheet, { marginHorizontal }]}
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
@@ -121,6 +125,7 @@ export function FloatingSheet({ title, text, closeLabel, onClose, children }: Sh
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
+        {overlay}
       </GestureHandlerRootView>
     </Modal>
   );

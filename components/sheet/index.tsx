@@ -5,6 +5,8 @@ import { deferred } from '@/components/deferred';
 
 import type { SheetProps } from './floating-sheet';
 
+export { SheetOverlayContext } from './sheet-overlay';
+
 /** A bottom sheet, open for as long as it is rendered. */
 export const Sheet = deferred(
   async () => (await import('@/components/gesture-views')).FloatingSheet,

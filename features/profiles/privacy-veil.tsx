@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { useServices } from '@/hooks/use-services';
 import { themedStyles } from '@/hooks/use-theme';
+import { hideToast } from '@/services/toasts';
 
 const useStyles = themedStyles((theme) => ({
   veil: {
@@ -21,6 +22,10 @@ export function PrivacyVeil() {
   const { presence } = useServices();
   const [inForeground, setInForeground] = useState(true);
   useEffect(() => presence.onForeground(setInForeground), [presence]);
+  useEffect(() => {
+    // The platform draws a toast above all of the app's views.
+    if (!inForeground) hideToast();
+  }, [inForeground]);
   if (inForeground) return null;
   return (
     <View testID="privacy-veil" style={styles.veil}>

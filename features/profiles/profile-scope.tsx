@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SheetOverlayContext } from '@/components/sheet';
 import type { Profile } from '@/core/schemas';
 import { CoveredContext } from '@/hooks/use-covered';
 import { ProfileContext } from '@/hooks/use-profile';
@@ -39,14 +40,18 @@ export function ProfileScope({ profile, locked, children }: Props) {
       </InsteadOfScreens>
     );
   }
+  const veil = profile.pinHash !== null && <PrivacyVeil />;
   return (
     <>
+      {' '}
       <View aria-hidden={locked} style={locked ? styles.hidden : styles.shown}>
         <ProfileContext value={profile}>
-          <CoveredContext value={locked}>{children}</CoveredContext>
+          <CoveredContext value={locked}>
+            <SheetOverlayContext value={veil}>{children}</SheetOverlayContext>
+          </CoveredContext>
         </ProfileContext>
       </View>
-      {locked ? <LockScreen profile={profile} /> : profile.pinHash !== null && <PrivacyVeil />}
+      {locked ? <LockScreen profile={profile} /> : veil}
     </>
   );
 }

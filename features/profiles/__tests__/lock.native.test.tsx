@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Modal } from 'react-native';
 
 import { MINUTE_MS } from '@/core/dates';
 import { hashPin, newProfile } from '@/core/profiles';
@@ -18,25 +19,28 @@ const enterPin = async (pin: string) =>
   fireEvent.changeText(await screen.findByLabelText('PIN'), pin);
 const todayOf = (name: string) => `Switch profile: ${name}`;
 
+function switchable() {
+  const listeners = new Set<(inForeground: boolean) => void>();
+  return {
+    presence: {
+      onConnectivity: () => () => {},
+      onForeground(listener: (inForeground: boolean) => void) {
+        listeners.add(listener);
+        return () => void listeners.delete(listener);
+      },
+    },
+    setForeground: (value: boolean) => act(() => listeners.forEach((listener) => listener(value))),
+  };
+}
+
 test("a reminder's link switches behind the PIN, which a suspended app asks for again", async () => {
   const [sam, kim] = [lockedProfile('Sam', '2468'), lockedProfile('Kim', '1357')];
-  const listeners = new Set<(inForeground: boolean) => void>();
+  const { presence, setForeground } = switchable();
   let aheadMs = 0;
-  const setForeground = (value: boolean) =>
-    act(() => listeners.forEach((listener) => listener(value)));
   await renderApp({
     path: `/?profile=${kim.id}`,
     records: () => [put('profile', sam), put('profile', kim)],
-    services: {
-      now: () => Date.now() + aheadMs,
-      presence: {
-        onConnectivity: () => () => {},
-        onForeground(listener: (inForeground: boolean) => void) {
-          listeners.add(listener);
-          return () => void listeners.delete(listener);
-        },
-      },
-    },
+    services: { now: () => Date.now() + aheadMs, presence },
   });
   await screen.findByRole('heading', { name: 'Kim' });
 
@@ -55,10 +59,34 @@ test("a reminder's link switches behind the PIN, which a suspended app asks for 
   await enterPin('2468');
   await screen.findByLabelText(todayOf('Sam'));
 
-  showToast({ text: 'Event deleted', action: { label: 'Undo', onPress: () => {} } });
+  await act(async () =>
+    showToast({ text: 'Event deleted', action: { label: 'Undo', onPress: () => {} } }),
+  );
   act(() => router.navigate({ pathname: '/', params: { profile: kim.id } }));
   await screen.findByRole('heading', { name: 'Kim' });
   expect(toasts.getState().toast).toBeNull();
   await enterPin('1357');
   expect(await screen.findByLabelText(todayOf('Kim'))).toBeVisible();
+});
+
+test('the app switcher shows neither an open sheet nor a toast, and the sheet comes back as it was', async () => {
+  const sam = lockedProfile('Sam', '2468');
+  const { presence, setForeground } = switchable();
+  await renderApp({
+    path: `/events/new?date=2026-03-10&profile=${sam.id}`,
+    records: () => [put('profile', sam)],
+    services: { presence },
+  });
+  await enterPin('2468');
+  fireEvent.press((await screen.findAllByLabelText(/10 Mar/))[0]);
+  fireEvent.press(await screen.findByLabelText('Next month'));
+  act(() => showToast({ text: 'Event deleted' }));
+
+  setForeground(false);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('privacy-veil')).toBeVisible();
+  expect(toasts.getState().toast).toBeNull();
+
+  setForeground(true);
+  expect(screen.queryByTestId('privacy-veil')).toBeNull();
+  expect(screen.getByText('April 2026')).toBeVisible();
 });
