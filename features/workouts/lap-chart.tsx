@@ -8,9 +8,7 @@ import { useProfile } from '@/hooks/use-profile';
 
 import { paceClock } from './figure-text';
 import { useLapChartStyles } from './lap-chart.styles';
-import { isEffort, plotLaps, type LapPlot } from './lap-plot';
-
-type Band = LapPlot['bars'][number]['band'];
+import { isEffort, plotLaps, type Band, type LapPlot } from './lap-plot';
 
 const MOST_NUMBERS = 12;
 const MOST_SPOKEN = 30;
@@ -32,13 +30,15 @@ function BandStrip({ band, style }: { band: Band; style: StyleProp<ViewStyle> })
   );
 }
 
-function Bars({ plot: { bars, ticks }, small }: { plot: LapPlot; small?: boolean }) {
+function Bars({
+  plot: { bars, ticks, sharedBand: shared },
+  small,
+}: {
+  plot: LapPlot;
+  small?: boolean;
+}) {
   const styles = useLapChartStyles();
   const efforts = bars.filter((bar) => bar.number);
-  const first = efforts[0]?.band ?? null;
-  const shared = efforts.every(({ band }) => band?.low === first?.low && band?.high === first?.high)
-    ? first
-    : null;
   const numberEvery = Math.ceil(efforts.length / MOST_NUMBERS);
   const widest = Math.max(...bars.map((bar) => bar.weight));
 

@@ -1,6 +1,8 @@
 import type { UnitSystem } from '@/core/schemas';
 import { paceFrom, paceIn, type Segment } from '@/core/workouts';
 
+export type Band = { low: number; high: number } | null;
+
 /** Heights are shares of the plot, from 0 at its foot. */
 export interface LapPlot {
   bars: {
@@ -8,10 +10,12 @@ export interface LapPlot {
     /** Its width, in relation to the others. */
     weight: number;
     height: number;
-    band: { low: number; high: number } | null;
+    band: Band;
     /** Counts the reps or splits. */
     number: number | null;
   }[];
+  /** The target, if every rep or split has the same one. */
+  sharedBand: Band;
   ticks: { sPerKm: number; height: number }[];
 }
 
@@ -41,20 +45,26 @@ export function plotLaps(segments: readonly Segment[], units: UnitSystem): LapPl
       ? FOOT + ((1 - FOOT) * (bottomSPerKm - sPerKm)) / (bottomSPerKm - topSPerKm)
       : (FOOT * bottomSPerKm) / sPerKm;
 
+  const bandOf = ({ target }: Segment): Band =>
+    target && { low: heightOf(target.slowSPerKm), high: heightOf(target.fastSPerKm) };
+  const [first = null, ...others] = efforts.map(bandOf);
+  const shared = others.every((band) => band?.low === first?.low && band?.high === first?.high);
+
   const longestS = Math.max(...efforts.map((effort) => effort.durationS));
   return {
     bars: segments.map((segment) => {
-      const { paceSPerKm, target, offTargetSPerKm, durationS } = segment;
+      const { paceSPerKm, offTargetSPerKm, durationS } = segment;
       const judged = offTargetSPerKm === 0 ? 'hit' : 'miss';
       return {
         mark: !isEffort(segment) ? 'easy' : offTargetSPerKm === null ? 'work' : judged,
         // The root keeps a 200 m rep visible beside a mile.
         weight: Math.sqrt(Math.min(durationS, longestS)) * (isEffort(segment) ? 1 : 0.6),
         height: paceSPerKm ? heightOf(paceSPerKm) : 0,
-        band: target && { low: heightOf(target.slowSPerKm), high: heightOf(target.fastSPerKm) },
+        band: bandOf(segment),
         number: efforts.indexOf(segment) + 1 || null,
       };
     }),
+    sharedBand: shared ? first : null,
     ticks: Array.from({ length: (bottom - top) / step + 1 }, (_, index) => {
       const sPerKm = paceFrom(units, top + index * step);
       return { sPerKm, height: heightOf(sPerKm) };
