@@ -9,9 +9,14 @@ import { allLoaded, useRecords } from '@/hooks/use-records';
 export const KINDS = ['all', 'run', 'strength', 'other'] as const;
 export type Kind = (typeof KINDS)[number];
 
-export type ListItem =
-  | { type: 'month'; key: string; totals: ReturnType<typeof totalsOf> }
-  | { type: 'workout'; key: string; workout: Workout; band: PaceBand | null };
+export type ListItem = {
+  key: string;
+  /** A row that scrolls away is reused for one like it, which keeps its badge and mostly its height. */
+  reusedAs: 'month' | 'targeted' | Workout['sport'];
+} & (
+  | { type: 'month'; totals: ReturnType<typeof totalsOf> }
+  | { type: 'workout'; workout: Workout; band: PaceBand | null }
+);
 
 const MONTHS_AT_FIRST = 3;
 const MONTHS_PER_PAGE = 6;
@@ -30,14 +35,15 @@ function itemsOf(
   const withTargets = { workouts: workouts.filter(({ id }) => targeted.has(id)), targets };
   const shown = distinctWorkouts(workouts).filter((workout) => isOfKind(workout, kind));
 
+  function itemOf(workout: Workout): ListItem {
+    const band = ownBandFor(workout, withTargets);
+    const reusedAs =
+      band || workout.intervals.some((lap) => lap.target) ? 'targeted' : workout.sport;
+    return { type: 'workout', key: workout.id, reusedAs, workout, band };
+  }
   return [...groupBy(shown, ({ date }) => monthOf(date))].flatMap(([month, own]): ListItem[] => [
-    { type: 'month', key: month, totals: totalsOf(own) },
-    ...own.map((workout): ListItem => ({
-      type: 'workout',
-      key: workout.id,
-      workout,
-      band: ownBandFor(workout, withTargets),
-    })),
+    { type: 'month', key: month, reusedAs: 'month', totals: totalsOf(own) },
+    ...own.map(itemOf),
   ]);
 }
 

@@ -19,27 +19,33 @@ import { WorkoutRow } from './workout-row';
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm, paddingBottom: SIZE.tabBar },
   month: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, paddingHorizontal: SPACE.xxs },
-  workout: { paddingBottom: SPACE.xs },
+  workout: { marginBottom: SPACE.xs },
 });
 
 /** A filter replaces the rows, and the list should not chase one that stays. */
 const STAY_PUT = { disabled: true };
 
-function Item({ item }: { item: ListItem }) {
+/** The list measures every drawn row whenever one is reused, and a browser would draw twice as far. */
+const DRAW_DISTANCE = 250;
+
+function MonthHeading({ month }: { month: Extract<ListItem, { type: 'month' }> }) {
   const units = useProfile().unitSystem;
-  return item.type === 'workout' ? (
-    <Column style={styles.workout}>
-      <WorkoutRow workout={item.workout} band={item.band} />
-    </Column>
-  ) : (
+  return (
     <TwoEnds style={styles.month}>
-      <Heading variant="strong">{dateText(`${item.key}-01`, 'month')}</Heading>
+      <Heading variant="strong">{dateText(`${month.key}-01`, 'month')}</Heading>
       <Text variant="small" tone="supporting">
-        {workoutLine(item.totals, units)}
+        {workoutLine(month.totals, units)}
       </Text>
     </TwoEnds>
   );
 }
+
+const renderItem = ({ item }: { item: ListItem }) =>
+  item.type === 'month' ? (
+    <MonthHeading month={item} />
+  ) : (
+    <WorkoutRow workout={item.workout} band={item.band} style={styles.workout} />
+  );
 
 interface Props {
   months: readonly string[];
@@ -57,8 +63,9 @@ export function WorkoutList({ months, kind, header }: Props) {
       key={`${kind}/${items[1]?.key}`}
       data={items}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) => <Item item={item} />}
+      getItemType={(item) => item.reusedAs}
+      renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={STAY_PUT}

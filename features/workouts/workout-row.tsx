@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { IconTile } from '@/components/icon';
@@ -43,9 +44,10 @@ interface Props {
   band?: PaceBand | null;
   /** Left out, the row opens the workout and says how many reps were on target. */
   onPress?: () => void;
+  style?: ViewStyle;
 }
 
-export function WorkoutRow({ workout, band, onPress }: Props) {
+export function WorkoutRow({ workout, band, onPress, style }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const units = useProfile().unitSystem;
@@ -67,7 +69,7 @@ export function WorkoutRow({ workout, band, onPress }: Props) {
     <Tappable
       testID="workout-row"
       onPress={onPress ?? (() => openWorkout(workout))}
-      style={styles.row}
+      style={[styles.row, style]}
     >
       <IconTile name={icon} hue={hue} />
       <Column fill>
