@@ -6,6 +6,13 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/__tests__/native-setup.js'],
+  transform: {
+    // The app stays with Babel, and so do React Native, which is written in Flow, and the preset.
+    '/node_modules/(?!@?react-native/|jest-expo/).*\\.[jt]sx?$': [
+      '<rootDir>/scripts/jest-esbuild.js',
+      { platform },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@gorhom|@shopify|@noble|@sentry|gifted-charts-core|uuid))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
