@@ -1,9 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import { addDays, MINUTE_MS } from '@/core/dates';
+import { builtInMetricId } from '@/core/metrics';
+import { put } from '@/core/records';
 import { connect } from '@/dev/providers/connect';
 import { sampleHevy } from '@/dev/providers/sample/hevy';
 import { plannedTrackSession, stravaStub } from '@/dev/providers/sample/intervals';
+import { samplePolar } from '@/dev/providers/sample/polar';
 import { DEV_WEB_ROOT } from '@/dev/testing/browser';
 import { startTestBackend } from '@/dev/testing/test-backend';
 import { accounts } from '@/server/account/tables';
@@ -89,6 +92,41 @@ test('a failed sync says what to do, and disconnecting keeps what came in', asyn
   await press(page.getByRole('dialog'), 'Disconnect');
   await expect(card).toContainText('remove the app or the key in your Hevy settings');
   expect(await user.stored('workout')).toHaveLength(lifter.data.workouts.length);
+});
+
+test('Polar is credited beside what is worked out from its data, also after disconnecting', async ({
+  page,
+  backend,
+  user,
+}) => {
+  backend.providers.polar.signUp(samplePolar());
+  await grantPremium(backend.context, user.account.id);
+  await connect(user, 'activity_platform');
+  const sleep = builtInMetricId(user.profileId, 'sleep');
+  const experiment = {
+    id: crypto.randomUUID(),
+    profileId: user.profileId,
+    title: 'Earlier nights',
+    metricId: sleep,
+    outcomeMetricId: sleep,
+    operator: 'gte',
+    target: 450,
+    days: 7,
+    startDate: addDays(today(), -6),
+    abandonedOn: null,
+  };
+  await user.seed([put('experiment', experiment)]);
+  await openAs(page, user, '/connections');
+  await press(cardOf(page, 'Polar'), 'Disconnect');
+  await press(page.getByRole('dialog'), 'Disconnect');
+  await expect(cardOf(page, 'Polar')).not.toContainText('Last sync');
+
+  for (const path of ['/workouts', `/experiments/${experiment.id}`]) {
+    await page.goto(path);
+    await expect(page.getByText('With data from Polar.')).toBeVisible();
+  }
+  await page.goto('/companion');
+  await expect(page.getByText('May use data from Polar.')).toBeVisible();
 });
 
 test('a server without OAuth clients takes a personal key, and says what it is not set up for', async ({

@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/use-today';
 import { askForInsight } from './companion-calls';
 import { ConsentSheet } from './consent-sheet';
 import { failureOf } from './failures';
+import { ReplyCredit } from './reply-credit';
 import { ReplyText } from './reply-text';
 import { WhatIsSentButton } from './what-is-sent-button';
 
@@ -51,6 +52,7 @@ function Reading({ series, includeSickDays }: Props) {
             ? t('companion.disclaimer')
             : t('companion.insight.text', { names: series.map(({ name }) => name).join(', ') })}
         </Text>
+        {reading.data && <ReplyCredit />}
       </Column>
       {failure && (
         <Notice

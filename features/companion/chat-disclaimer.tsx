@@ -13,6 +13,7 @@ import { useSession } from '@/hooks/use-session';
 import { errorText } from '@/services/error-text';
 
 import { useChatStyles } from './chat.styles';
+import { ReplyCredit } from './reply-credit';
 
 function ClearSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function ChatDisclaimer({ canClear }: { canClear: boolean }) {
         <Text variant="small" tone="supporting" maxFontSizeMultiplier={1.4}>
           {t('companion.disclaimer')}
         </Text>
+        <ReplyCredit />
       </Column>
       {canClear && (
         <IconButton

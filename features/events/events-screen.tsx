@@ -19,8 +19,9 @@ const addEvent = () => router.push('/events/new');
 
 export function EventsScreen() {
   const { t } = useTranslation();
-  const events = latestFirst(useRecords('event').rows);
   const [count, setCount] = useState(PAGE);
+  const { rows } = useRecords('event');
+  const events = latestFirst(rows);
   const byYear = groupBy(events.slice(0, count), ({ startDate }) => startDate.slice(0, 4));
 
   return (

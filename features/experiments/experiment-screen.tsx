@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { DataCredit } from '@/components/data-credit';
 import { NotFoundScreen, Screen } from '@/components/screen';
 import { ConfirmSheet } from '@/components/sheet';
 import { WhenLoaded } from '@/components/when-loaded';
@@ -22,6 +23,7 @@ function ExperimentDetail(plan: ExperimentWithMetrics) {
   const today = useToday();
   const { experiment } = plan;
   const entries = useRecords('entry', observedSpan(experiment));
+  const metricIds = [experiment.metricId, experiment.outcomeMetricId];
   const [abandoning, setAbandoning] = useState(false);
   const status = experimentStatus(experiment, today);
 
@@ -39,6 +41,7 @@ function ExperimentDetail(plan: ExperimentWithMetrics) {
       <WhenLoaded read={entries}>
         <AdherenceCard {...plan} entries={entries.rows} />
         <ResultCard {...plan} entries={entries.rows} />
+        <DataCredit rows={entries.rows.filter(({ metricId }) => metricIds.includes(metricId))} />
       </WhenLoaded>
       {(status === 'planned' || status === 'running') && (
         <Button

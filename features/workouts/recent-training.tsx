@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeroCard } from '@/components/card';
+import { DataCredit } from '@/components/data-credit';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { WhenLoaded } from '@/components/when-loaded';
@@ -98,6 +99,7 @@ export function RecentTraining({ kind }: { kind: Kind }) {
             </Column>
           )}
         </Row>
+        <DataCredit rows={workouts} />
       </WhenLoaded>
     </HeroCard>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { DataCredit } from '@/components/data-credit';
 import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
@@ -165,13 +166,7 @@ export function ThatDayCard({ breakdown: { workout, day, credits } }: { breakdow
           {t('workouts.day.method', { days: BASELINE_DAYS })}
         </Text>
       )}
-      {credits.length > 0 && (
-        <Text variant="small" tone="quiet">
-          {t('workouts.day.credit', {
-            sources: credits.map((source) => t(`workouts.sources.${source}`)).join(', '),
-          })}
-        </Text>
-      )}
+      <DataCredit rows={credits.map((source) => ({ source }))} />
     </Card>
   );
 }

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { addDays, type LocalDate } from '@/core/dates';
 import {
   BASELINE_DAYS,
@@ -18,27 +20,35 @@ import { allLoaded, useRecords, type Loadable } from '@/hooks/use-records';
 export function useBreakdown(
   workout: WorkoutDraft,
   since?: LocalDate,
-): Loadable & { breakdown: Breakdown } {
+): Loadable & { breakdown: Breakdown; similar: readonly WorkoutDraft[] } {
   const units = useProfile().unitSystem;
-  const around = daysAround(workout.date);
+  const around = useMemo(() => daysAround(workout.date), [workout.date]);
   const [from, to] = [since ?? around.from, around.to];
   const workouts = useRecords('workout', { from, to });
   const targets = useRecords('workoutTarget', { from, to });
   const events = useRecords('event');
 
   // Entries far outnumber workouts, so they are read only as far back as they are shown.
-  const baselineFrom = addDays(workout.date, -BASELINE_DAYS);
-  const oldest = similarWorkouts(workout, workoutsBefore(workout, workouts.rows)).at(-1);
+  const baselineFrom = useMemo(() => addDays(workout.date, -BASELINE_DAYS), [workout.date]);
+  const similar = useMemo(
+    () => similarWorkouts(workout, workoutsBefore(workout, workouts.rows)),
+    [workout, workouts.rows],
+  );
+  const oldest = similar.at(-1);
   const entriesFrom = oldest && oldest.date < baselineFrom ? oldest.date : baselineFrom;
   const entries = useRecords('entry', { from: entriesFrom, to: workout.date });
 
-  const breakdown = breakDown(workout, {
-    workouts: workouts.rows,
-    targets: targets.rows,
-    entries: entries.rows,
-    events: events.rows,
-    span: { from: from < entriesFrom ? from : entriesFrom, to },
-    units,
-  });
-  return { breakdown, ...allLoaded(workouts, targets, entries) };
+  const breakdown = useMemo(
+    () =>
+      breakDown(workout, {
+        workouts: workouts.rows,
+        targets: targets.rows,
+        entries: entries.rows,
+        events: events.rows,
+        span: { from: from < entriesFrom ? from : entriesFrom, to },
+        units,
+      }),
+    [workout, workouts.rows, targets.rows, entries.rows, events.rows, from, entriesFrom, to, units],
+  );
+  return { breakdown, similar, ...allLoaded(workouts, targets, entries) };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { DataCredit } from '@/components/data-credit';
 import { Notice } from '@/components/notice';
 import { goBack, Screen } from '@/components/screen';
 import { WhenLoaded } from '@/components/when-loaded';
@@ -52,6 +53,7 @@ function Sections({ alone }: { alone: Breakdown }) {
         <Card title={t('workouts.earlier.title')}>
           <WhenLoaded read={history}>
             <EarlierSessions {...history.breakdown} />
+            <DataCredit rows={history.similar} />
           </WhenLoaded>
         </Card>
       )}

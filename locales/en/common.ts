@@ -18,6 +18,7 @@ export const common = {
   span: '{{from}} – {{to}}',
   labelled: '{{label}}: {{value}}',
   withUnit: '{{value}} {{unit}}',
+  credit: { known: 'With data from {{sources}}.', perhaps: 'May use data from {{sources}}.' },
   duration: {
     hours: '{{hours}} h',
     minutes: '{{minutes}} min',

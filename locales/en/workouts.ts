@@ -210,7 +210,7 @@ export const workouts = {
   day: {
     title: 'That day',
     open: 'Open day',
-    credit: 'With data from {{sources}}.',
+
     sleep: 'Sleep',
     hrv: 'HRV',
     measures: { hrv_rmssd: 'HRV (RMSSD)', hrv_sdnn: 'HRV (SDNN)' },
