@@ -30,16 +30,17 @@ export const CalendarDaysContext = createContext<(CalendarDays & { today: LocalD
 );
 
 const useStyles = themedStyles((theme) => ({
-  day: {
-    alignSelf: 'stretch',
-    minWidth: 0,
+  day: { alignSelf: 'stretch', minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  face: {
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
   today: { borderWidth: 1.5, borderColor: theme.hues.action.ink },
   selected: { backgroundColor: theme.hues.action.ink },
-  dot: { position: 'absolute', bottom: 5, width: 5, height: 5, borderRadius: RADIUS.round },
+  dot: { position: 'absolute', bottom: 4, width: 5, height: 5, borderRadius: RADIUS.round },
 }));
 
 export function CalendarDay({ date: cell }: { date?: { dateString: string; day: number } }) {
@@ -58,21 +59,25 @@ export function CalendarDay({ date: cell }: { date?: { dateString: string; day: 
       accessibilityState={{ selected }}
       disabled={date < (days.min ?? date) || date > (days.max ?? date)}
       onPress={() => days.onSelect(date)}
-      style={[
-        styles.day,
-        mark?.filled && { backgroundColor: hues[mark.hue].wash },
-        date === days.today && styles.today,
-        selected && styles.selected,
-      ]}
+      style={styles.day}
     >
-      <Text variant="label" tone={selected ? 'onInk' : 'main'} maxFontSizeMultiplier={1.4}>
-        {cell.day}
-      </Text>
-      {mark && (
-        <View
-          style={[styles.dot, { backgroundColor: selected ? text.onInk : hues[mark.hue].ink }]}
-        />
-      )}
+      <View
+        style={[
+          styles.face,
+          mark?.filled && { backgroundColor: hues[mark.hue].wash },
+          date === days.today && styles.today,
+          selected && styles.selected,
+        ]}
+      >
+        <Text variant="label" tone={selected ? 'onInk' : 'main'} maxFontSizeMultiplier={1.4}>
+          {cell.day}
+        </Text>
+        {mark && (
+          <View
+            style={[styles.dot, { backgroundColor: selected ? text.onInk : hues[mark.hue].ink }]}
+          />
+        )}
+      </View>
     </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { AddButton } from '@/components/add-button';
 import { ListRow } from '@/components/list-row';
 import { EmptyState } from '@/components/notice';
 import { RowGroup } from '@/components/row-group';
@@ -31,15 +31,7 @@ export function ExperimentsScreen() {
   return (
     <Screen
       title={t('experiments.title')}
-      actions={
-        <Button
-          compact
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('experiments.add')}
-          onPress={create}
-        />
-      }
+      actions={<AddButton label={t('experiments.add')} onPress={create} />}
     >
       {byStatus.size === 0 && (
         <EmptyState

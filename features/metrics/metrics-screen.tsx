@@ -29,7 +29,7 @@ function MetricSwitch({ metric, shown }: { metric: MetricDef; shown: boolean }) 
   const name = metricName(metric);
   const note = bounds
     ? t('metrics.list.scale', bounds)
-    : unit
+    : unit && unit.toLowerCase() !== name.toLowerCase()
       ? t('metrics.list.inUnit', { unit })
       : t(`metrics.kinds.${metric.kind}`);
 

@@ -42,7 +42,8 @@ export function PrivacyScreen() {
   const host = new URL(useServices().serverUrl).hostname;
   return (
     <Screen title={t('privacy.title')}>
-      <HeroCard>
+      {/* With no control on the page, a keyboard needs somewhere to scroll it from. */}
+      <HeroCard tabIndex={0}>
         <IconTile name="shield-checkmark" size={52} />
         <Column gap="xxs">
           <Heading variant="hero">{t('privacy.promise')}</Heading>

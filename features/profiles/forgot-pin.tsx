@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,22 +29,16 @@ export function ForgotPin({ profileId }: { profileId: string }) {
   const { t } = useTranslation();
   const { email } = useAccount();
   const { api, sync } = useSession();
-  const [step, setStep] = useState<'closed' | 'offered' | 'sending' | 'sent'>('closed');
-  const [failure, setFailure] = useState<string | null>(null);
-
-  const send = async () => {
-    setStep('sending');
-    setFailure(null);
-    try {
+  const [step, setStep] = useState<'closed' | 'offered' | 'sent'>('closed');
+  const request = useMutation({
+    async mutationFn() {
       // A profile or a PIN made offline has to reach the server before it can be reset there.
       await sync.now();
       await api.post('/auth/pin-reset-link', { profileId });
-      setStep('sent');
-    } catch (error) {
-      setFailure(errorText(error));
-      setStep('offered');
-    }
-  };
+    },
+    onSettled: (_reply, error) => setStep(error ? 'offered' : 'sent'),
+  });
+  const sending = { busy: request.isPending, onPress: request.mutate };
 
   if (step === 'closed') {
     return (
@@ -59,21 +54,15 @@ export function ForgotPin({ profileId }: { profileId: string }) {
     return (
       <>
         <LinkSent />
-        <Button compact variant="plain" label={t('signIn.sent.resend')} onPress={send} />
+        <Button compact variant="plain" label={t('signIn.sent.resend')} {...sending} />
       </>
     );
   }
   return (
     <Inset>
       <Text variant="note">{t('profiles.reset.how', { email })}</Text>
-      {failure !== null && <Notice kind="error" title={failure} />}
-      <Button
-        compact
-        icon="mail"
-        label={t('profiles.reset.send')}
-        busy={step === 'sending'}
-        onPress={send}
-      />
+      {request.isError && <Notice kind="error" title={errorText(request.error)} />}
+      <Button compact icon="mail" label={t('profiles.reset.send')} {...sending} />
     </Inset>
   );
 }

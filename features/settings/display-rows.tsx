@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/chip';
-import { IconTile } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { FactRow } from '@/components/fact-row';
+import { Column } from '@/components/layout';
 import { SwitchRow } from '@/components/list-row';
-import { Text } from '@/components/text';
 import type { UnitSystem } from '@/core/schemas';
 import { useUpdateProfile } from '@/features/profiles';
 import { useProfile } from '@/hooks/use-profile';
@@ -32,15 +31,12 @@ export function UnitsRow() {
   const { unitSystem } = useProfile();
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <IconTile name="scale" hue="slate" />
-        <Column fill>
-          <Text variant="strong">{t('settings.units.title')}</Text>
-          <Text variant="note" tone="supporting">
-            {t(`settings.units.${unitSystem}.examples`)}
-          </Text>
-        </Column>
-      </Row>
+      <FactRow
+        icon="scale"
+        hue="slate"
+        title={t('settings.units.title')}
+        note={t(`settings.units.${unitSystem}.examples`)}
+      />
       <ChoiceChips
         label={t('settings.units.title')}
         choices={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.units.${value}.name`) }))}

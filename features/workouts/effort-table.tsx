@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -99,6 +99,11 @@ function columnsFor(efforts: readonly Segment[], units: UnitSystem) {
   ].filter((column) => column.shown);
 }
 
+/** Four columns share a phone's width, so their text grows less than the rest. */
+const CellText = (props: ComponentProps<typeof Text>) => (
+  <Text maxFontSizeMultiplier={1.3} {...props} />
+);
+
 /** Each rep or split: its length, its pace, how far that was from the target, and heart rate. */
 export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
   const styles = useStyles();
@@ -115,39 +120,39 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
       <View role="table" aria-label={t(hasReps ? 'workouts.run.reps' : 'workouts.run.splits')}>
         <View role="row" style={styles.row}>
           <View role="columnheader" style={styles.first}>
-            <Text variant="small" tone="supporting">
+            <CellText variant="small" tone="supporting">
               {t(hasReps ? 'workouts.run.rep' : 'workouts.run.split')}
-            </Text>
+            </CellText>
           </View>
           {columns.map(({ name }) => (
             <View key={name} role="columnheader" style={styles.cell}>
-              <Text variant="small" tone="supporting" style={styles.right}>
+              <CellText variant="small" tone="supporting" style={styles.right}>
                 {name}
-              </Text>
+              </CellText>
             </View>
           ))}
         </View>
         {rows.map((effort, index) => (
           <View key={index} accessible role="row" style={[styles.row, styles.ruled]}>
             <View role="rowheader" style={styles.first}>
-              <Text variant="strong" style={styles.number}>
+              <CellText variant="strong" style={styles.number}>
                 {index + 1}
-              </Text>
-              <Text variant="small" tone="supporting">
+              </CellText>
+              <CellText variant="small" tone="supporting">
                 {sizeText(effort, units)}
-              </Text>
+              </CellText>
             </View>
             {columns.map(({ name, cell }) => {
               const { text, note, tone, worded } = cell(effort);
               return (
                 <View key={name} role="cell" style={styles.cell}>
-                  <Text variant={worded ? 'small' : 'strong'} tone={tone} style={styles.right}>
+                  <CellText variant={worded ? 'small' : 'strong'} tone={tone} style={styles.right}>
                     {text}
-                  </Text>
+                  </CellText>
                   {note !== undefined && (
-                    <Text variant="small" tone="supporting" style={styles.right}>
+                    <CellText variant="small" tone="supporting" style={styles.right}>
                       {note}
-                    </Text>
+                    </CellText>
                   )}
                 </View>
               );

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import type { Stat } from '@/components/stat-tiles';
 import { Text } from '@/components/text';
+import { SPACE } from '@/constants/theme';
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-start' },
+  figures: { alignItems: 'flex-start', columnGap: SPACE.sm },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });
 

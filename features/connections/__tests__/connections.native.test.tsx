@@ -30,6 +30,7 @@ test('consent opens in the system browser, and an answer that arrives twice is s
   const url = `sprigday://connections?${new URLSearchParams(answer)}`;
   openAuthSessionAsync.mockResolvedValue({ type: 'success', url });
   const { profile } = await renderApp({
+    services: { deviceHealth: null },
     path({ user }) {
       user.account.premiumStatus = 'active';
       return '/connections';
