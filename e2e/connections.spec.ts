@@ -86,10 +86,21 @@ test('a failed sync says what to do, and disconnecting keeps what came in', asyn
   await expect(card.getByRole('button', { name: 'Connect again' })).toBeDisabled();
   await page.context().setOffline(false);
 
+  // A sheet shows its own failure, and not one from before it opened.
+  const sheet = page.getByRole('dialog');
+  await page.route('**/connections/*-*{,/sync}', (route) => route.fulfill({ status: 502 }), {
+    times: 2,
+  });
+  await press(card, 'Sync now');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
   await press(card, 'Disconnect');
-  await expect(page.getByRole('dialog')).toContainText('Disconnect Hevy?');
+  await expect(sheet).toContainText('Disconnect Hevy?');
+  expect(await sheet.getByRole('alert').count()).toBe(0);
+  await press(sheet, 'Disconnect');
+  await expect(sheet.getByRole('alert')).toContainText('Something went wrong');
   await expectAccessible(page);
-  await press(page.getByRole('dialog'), 'Disconnect');
+
+  await press(sheet, 'Disconnect');
   await expect(card).toContainText('remove the app or the key in your Hevy settings');
   expect(await user.stored('workout')).toHaveLength(lifter.data.workouts.length);
 });

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ContextType, type ReactNode } from 'react';
+import { use, useState, type ContextType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -65,9 +65,11 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
+/** The sheet covers toasts, so it repeats a failure that comes while it is open. */
 function LatestFailure() {
-  const { toast } = useStore(toasts);
-  return toast?.failure && <Notice kind="error" title={toast.text} />;
+  const { toast, serial } = useStore(toasts);
+  const [serialAtOpening] = useState(serial);
+  return serial > serialAtOpening && toast?.failure && <Notice kind="error" title={toast.text} />;
 }
 
 /** The modal around the sheet holds the focus, and closes on Escape and on Android's Back. */
