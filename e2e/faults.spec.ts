@@ -74,7 +74,8 @@ test('a month that cannot be read shows an error, not an empty day', async ({ pa
 
   await page.addInitScript(() => {
     const { get } = IDBObjectStore.prototype;
-    window.mend = () => (IDBObjectStore.prototype.get = get);
+    // Mended any sooner, the month could be read again before the button is pressed.
+    addEventListener('click', () => (IDBObjectStore.prototype.get = get), { capture: true });
     IDBObjectStore.prototype.get = function (key) {
       if (key.endsWith('2026-06')) throw new DOMException('Unreadable', 'UnknownError');
       return get.call(this, key);
@@ -83,7 +84,6 @@ test('a month that cannot be read shows an error, not an empty day', async ({ pa
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('could not be read');
   await expect(metricCard(page, 'Mood')).toHaveCount(0);
-  await page.evaluate(() => void window.mend());
   await press(page, 'Try again');
   await expectValue(page, 'Mood', '4 of 5');
 });
