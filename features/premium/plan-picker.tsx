@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
@@ -9,11 +10,12 @@ import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Product } from '@/services/billing';
 
+const PLAN_WIDTH = 120;
+
 const useStyles = themedStyles((theme) => ({
   plans: { alignItems: 'stretch' },
   plan: {
     flexGrow: 1,
-    flexBasis: 120,
     gap: 2,
     padding: 14,
     borderRadius: RADIUS.card,
@@ -41,6 +43,8 @@ interface Props {
 export function PlanPicker({ products, chosen, onChoose }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
+  // Under large text the plans stack, rather than break a price.
+  const flexBasis = PLAN_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label={t('premium.plan')} style={styles.plans}>
       {products.map((product) => {
@@ -52,7 +56,7 @@ export function PlanPicker({ products, chosen, onChoose }: Props) {
             role="radio"
             aria-checked={selected}
             onPress={() => onChoose(product)}
-            style={[styles.plan, selected && styles.chosen]}
+            style={[styles.plan, { flexBasis }, selected && styles.chosen]}
           >
             <Row spread>
               <Text variant="label">{t(`premium.periods.${product.period}`)}</Text>
