@@ -17,7 +17,7 @@ const nothing = () => null;
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: SPACE.md } });
 
-export interface MessageListProps {
+interface Props {
   label: string;
   /** Newest first. */
   messages: readonly Message[];
@@ -30,14 +30,7 @@ export interface MessageListProps {
 }
 
 /** gifted-chat's own toolbar wipes a draft, so this has none. */
-export function MessageList({
-  label,
-  messages,
-  subject,
-  above,
-  below,
-  ...props
-}: MessageListProps) {
+export function MessageList({ label, messages, subject, above, below, ...props }: Props) {
   const list = useRef<FlatList<Item>>(null);
   const newest = messages[0]?.id;
   const revealed = useRef(newest);

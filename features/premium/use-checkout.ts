@@ -11,7 +11,7 @@ import type { Session } from '@/services/session';
 type Order = { kind: 'purchase'; productId: string } | { kind: 'restore' };
 
 /** Why an order did not end in Premium. */
-export type Setback = 'cancelled' | 'nothing' | 'failed' | 'refused' | 'unconfirmed';
+type Setback = 'cancelled' | 'nothing' | 'failed' | 'refused' | 'unconfirmed';
 
 async function settle(
   session: Session,

@@ -24,7 +24,7 @@ const useStyles = themedStyles((theme) => ({
   content: { alignItems: 'flex-end' },
   bars: { height: 60, alignItems: 'flex-end' },
   bar: {
-    width: 10,
+    width: 8,
     minHeight: 3,
     borderRadius: RADIUS.round,
     backgroundColor: theme.hues.action.ink,

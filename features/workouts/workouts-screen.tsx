@@ -4,24 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/button';
-import { HeroCard } from '@/components/card';
 import { ChoiceChips } from '@/components/chip';
-import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
-import { OptionCard } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
-import { Heading, Text } from '@/components/text';
-import { Spinner } from '@/components/when-loaded';
 import { SPACE } from '@/constants/theme';
-import { MAX_FIT_MB } from '@/core/fit';
-import { MAX_LAPS } from '@/core/schemas';
 import { useRecordMonths } from '@/hooks/use-records';
-import { numberText } from '@/services/format';
 
+import { FirstWorkout } from './first-workout';
+import { ImportProblem } from './import-problem';
 import { RecentTraining } from './recent-training';
-import { useFitImport, type FitImport } from './use-fit-import';
+import { useFitImport } from './use-fit-import';
 import { KINDS, type Kind } from './use-workout-list';
 import { WorkoutList } from './workout-list';
 
@@ -32,54 +26,6 @@ const styles = StyleSheet.create({
 
 const openConnections = () => router.push('/connections');
 const yearOf = (month: string) => month.slice(0, 4);
-
-function ImportProblem({ problem }: Pick<FitImport, 'problem'>) {
-  const { t } = useTranslation();
-  return (
-    problem && (
-      <Notice
-        kind="error"
-        title={t('workouts.import.failed', {
-          name: problem.fileName ?? t('workouts.import.thatFile'),
-        })}
-        text={t(`workouts.import.problems.${problem.code}`, {
-          limit: MAX_FIT_MB,
-          laps: numberText(MAX_LAPS),
-        })}
-      />
-    )
-  );
-}
-
-function FirstWorkout({ start, busy, problem }: FitImport) {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('workouts.title')}>
-      <HeroCard>
-        <IconTile name="stopwatch" size={52} />
-        <Heading variant="hero">{t('workouts.list.emptyTitle')}</Heading>
-        <Text tone="supporting">{t('workouts.list.emptyText')}</Text>
-      </HeroCard>
-      <ImportProblem problem={problem} />
-      <OptionCard
-        recommended
-        icon="document-attach"
-        title={t('workouts.import.action')}
-        note={t('workouts.list.importNote')}
-        disabled={busy}
-        onPress={start}
-      />
-      <OptionCard
-        icon="link"
-        hue="water"
-        title={t('workouts.list.connect')}
-        note={t('workouts.list.connectNote')}
-        onPress={openConnections}
-      />
-      {busy && <Spinner />}
-    </Screen>
-  );
-}
 
 export function WorkoutsScreen() {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   save: 'Save',
   undo: 'Undo',
   retry: 'Try again',

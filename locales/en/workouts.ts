@@ -89,7 +89,6 @@ export const workouts = {
     time: 'Time',
     pace: 'Pace',
     speed: 'Speed',
-    repPace: 'Rep pace',
     heartRate: 'Heart rate',
     volume: 'Working volume',
     notRecorded: 'Not recorded',
