@@ -1,7 +1,8 @@
 import type { Lap, PaceBand } from '@/core/schemas';
 import { heartRateOrNull } from '@/core/workouts';
 
-import { instantIn, sizeIn, type Message } from './decode';
+import type { Message } from './decode';
+import { instantIn, sizeIn } from './fields';
 import { heartRatesOf, samplesBetween, type Sample } from './samples';
 
 type Step = Message<'workout_step'>;
@@ -58,8 +59,8 @@ export function recordedLaps(
 
 /** Splits for a run that was recorded as one lap. None if its samples have no distance. */
 export function splitsOf(samples: readonly Sample[], splitM: number, startAt: number): Lap[] {
-  const track = samples.flatMap((sample) =>
-    sample.distanceM === null ? [] : [{ ...sample, distanceM: sample.distanceM }],
+  const track = samples.filter(
+    (sample): sample is Sample & { distanceM: number } => sample.distanceM !== null,
   );
   const [first, last] = [track[0], track.at(-1)];
   if (!first || !last) return [];

@@ -1,7 +1,7 @@
 import { FitEncoder } from 'fit-file-parser';
 
-/** About a tenth of a second of parsing. An hour's run fits in one. */
-const PIECE_BYTES = 256 * 1024;
+/** A frame or two of parsing on a phone. */
+const PIECE_BYTES = 32 * 1024;
 
 const RECORD_MESSAGE = 20;
 const TIMESTAMP_FIELD = 253;
@@ -30,35 +30,38 @@ function definitionAt(bytes: Uint8Array, view: DataView, start: number): Definit
   return { bytes: bytes.subarray(start, at), messageSize, startsPiece };
 }
 
-function fileOf(header: Uint8Array, parts: readonly Uint8Array[]): Uint8Array {
+const CRC_OF_BYTE = Array.from({ length: 256 }, (_, byte) => FitEncoder.calculateCRC([byte]));
+
+/** Carries a checksum on over more bytes. The library's own can only start from the first. */
+function checksumWith(bytes: Uint8Array, before: number): number {
+  let crc = before;
+  for (const byte of bytes) crc = (crc >>> 8) ^ (CRC_OF_BYTE[(crc ^ byte) & 0xff] ?? 0);
+  return crc;
+}
+
+function fileOf(header: Uint8Array, parts: readonly Uint8Array[]): ArrayBuffer {
   const size = parts.reduce((sum, part) => sum + part.length, 0);
-  const file = new Uint8Array(header.length + size + 2);
-  // The header's own checksum, which follows its first 12 bytes, may be left at zero.
-  file.set(header.subarray(0, 12));
-  viewOf(file).setUint32(DATA_SIZE_AT, size, true);
-  let end = header.length;
-  for (const part of parts) {
+  const file = new Uint8Array(header.length + size);
+  let end = 0;
+  for (const part of [header, ...parts]) {
     file.set(part, end);
     end += part.length;
   }
-  viewOf(file).setUint16(end, FitEncoder.calculateCRC(file.subarray(0, end)), true);
-  return file;
+  viewOf(file).setUint32(DATA_SIZE_AT, size, true);
+  return file.buffer;
 }
 
 /**
  * A FIT file as a row of small ones, since the parser cannot be interrupted. Each begins with the
- * definitions in force where it was cut. Throws if the file is damaged.
+ * definitions in force where it was cut. A damaged file throws, at the latest before its last piece.
  */
-export function* piecesOf(bytes: Uint8Array): Generator<Uint8Array> {
-  if (bytes.length <= PIECE_BYTES) return yield bytes;
-
+export function* piecesOf(bytes: Uint8Array): Generator<ArrayBuffer> {
   const view = viewOf(bytes);
   const header = bytes.subarray(0, view.getUint8(0));
   const end = header.length + view.getUint32(DATA_SIZE_AT, true);
-  if (view.getUint16(end, true) !== FitEncoder.calculateCRC(bytes.subarray(0, end))) {
-    throw new Error('The checksum does not match');
-  }
+  const written = view.getUint16(end, true);
 
+  let checksum = checksumWith(header, 0);
   const definitions = new Map<number, Definition>();
   let carried: Uint8Array[] = [];
   let [from, at] = [header.length, header.length];
@@ -73,11 +76,15 @@ export function* piecesOf(bytes: Uint8Array): Generator<Uint8Array> {
     const definition = definitions.get(flags & COMPRESSED_TIME ? (flags >> 5) & 3 : flags & 0x0f);
     if (!definition) throw new Error('A message has no definition');
     if (at - from >= PIECE_BYTES && definition.startsPiece && !(flags & COMPRESSED_TIME)) {
-      yield fileOf(header, [...carried, bytes.subarray(from, at)]);
+      const piece = bytes.subarray(from, at);
+      checksum = checksumWith(piece, checksum);
+      yield fileOf(header, [...carried, piece]);
       carried = [...definitions.values()].map((one) => one.bytes);
       from = at;
     }
     at += definition.messageSize;
   }
-  yield fileOf(header, [...carried, bytes.subarray(from, end)]);
+  const rest = bytes.subarray(from, end);
+  if (checksumWith(rest, checksum) !== written) throw new Error('The checksum does not match');
+  yield fileOf(header, [...carried, rest]);
 }

@@ -4,19 +4,11 @@ import { DAY_MS, dateOfDayNumber, localDateOf, type LocalDate } from '@/core/dat
 import { MAX_LAPS, workoutSchema, type Lap } from '@/core/schemas';
 import { heartRateOrNull, type Sport, type WorkoutDraft } from '@/core/workouts';
 
-import {
-  decode,
-  instantIn,
-  sizeIn,
-  textIn,
-  wordsIn,
-  type Message,
-  type Messages,
-  type Pause,
-} from './decode';
+import { decode, type Message, type Messages, type Pause, type Recording } from './decode';
+import { instantIn, sizeIn, textIn, wordsIn } from './fields';
 import { recordedLaps, splitsOf } from './laps';
 import { FitError } from './limits';
-import { heartRatesOf, samplesBetween, samplesOf, type Sample } from './samples';
+import { heartRatesOf, samplesBetween, type Sample } from './samples';
 import { setsOf } from './sets';
 import { zoneFieldsOf } from './zones';
 
@@ -128,13 +120,12 @@ function workoutOf(messages: Messages, leg: Leg, { splitM = 1000 }: Options): Fi
   };
 }
 
-function legsOf(messages: Messages): Leg[] {
+function legsOf({ messages, samples }: Recording): Leg[] {
   const sessions = (messages.session ?? [])
     .map((session) => ({ session, startAt: instantIn(session.start_time) ?? 0 }))
     .filter(({ startAt }) => startAt > 0)
     .sort((a, b) => a.startAt - b.startAt);
   if (sessions.length > MAX_SESSIONS) throw new FitError('too_many_laps');
-  const samples = samplesOf(messages);
 
   return sessions.map(({ session, startAt }, index) => {
     const [from, until] = [index === 0 ? 0 : startAt, sessions[index + 1]?.startAt ?? Infinity];
@@ -151,10 +142,11 @@ export async function readFitWorkouts(
   bytes: Uint8Array,
   options: Options = {},
 ): Promise<FitWorkout[]> {
-  const messages = await decode(bytes, options.pause);
-  const workouts = legsOf(messages)
+  const recording = await decode(bytes, options.pause);
+  await options.pause?.();
+  const workouts = legsOf(recording)
     .filter(({ session }) => session.sport !== 'transition')
-    .map((leg) => workoutOf(messages, leg, options))
+    .map((leg) => workoutOf(recording.messages, leg, options))
     .filter((workout) => workout.durationS > 0);
   if (workouts.length === 0) throw new FitError('no_workout');
   if (!workoutSchema.partial().array().safeParse(workouts).success) throw new FitError('damaged');

@@ -1,6 +1,7 @@
 import { heartRateOrNull } from '@/core/workouts';
 
-import { instantIn, sizeIn, type Messages } from './decode';
+import type { Message } from './decode';
+import { instantIn, sizeIn } from './fields';
 
 /** All that is read of a record. Its position is never looked at. */
 export interface Sample {
@@ -11,21 +12,21 @@ export interface Sample {
   bpm: number | null;
 }
 
+export const sampleOf = (record: Message<'record'>): Sample => ({
+  at: instantIn(record.timestamp) ?? 0,
+  timerS: 0,
+  distanceM: sizeIn(record.distance),
+  bpm: heartRateOrNull(record.heart_rate),
+});
+
 const byTime = (a: { at: number }, b: { at: number }) => a.at - b.at;
 
-export function samplesOf({ record = [], event = [] }: Messages): Sample[] {
-  const switches = event
+/** The samples that have a time, in order, with `timerS` filled in. */
+export function onTheTimer(all: readonly Sample[], events: readonly Message<'event'>[]): Sample[] {
+  const switches = events
     .filter((one) => one.event === 'timer')
     .map((one) => ({ at: instantIn(one.timestamp) ?? 0, runs: one.event_type === 'start' }));
-  const samples = record
-    .map((one): Sample => ({
-      at: instantIn(one.timestamp) ?? 0,
-      timerS: 0,
-      distanceM: sizeIn(one.distance),
-      bpm: heartRateOrNull(one.heart_rate),
-    }))
-    .filter(({ at }) => at > 0)
-    .sort(byTime);
+  const samples = all.filter(({ at }) => at > 0).sort(byTime);
 
   let [timerS, runs, lastAt] = [0, true, 0];
   for (const moment of [...switches, ...samples].sort(byTime)) {
@@ -51,19 +52,23 @@ export const samplesBetween = (samples: readonly Sample[], from: number, until: 
   samples.slice(firstFrom(samples, from), firstFrom(samples, until));
 
 /** Samples come at uneven intervals, so each heart rate holds until the next one. */
-export const heldHeartRates = (samples: readonly Sample[]): { bpm: number; seconds: number }[] =>
-  samples.flatMap(({ bpm, timerS }, index) =>
-    bpm ? [{ bpm, seconds: (samples[index + 1]?.timerS ?? timerS) - timerS }] : [],
-  );
+export function forEachHeartRate(
+  samples: readonly Sample[],
+  visit: (bpm: number, seconds: number) => void,
+): void {
+  samples.forEach(({ bpm, timerS }, index) => {
+    if (bpm) visit(bpm, (samples[index + 1]?.timerS ?? timerS) - timerS);
+  });
+}
 
 export function heartRatesOf(samples: readonly Sample[]) {
   let [beats, allS, lowest, highest] = [0, 0, Infinity, 0];
-  for (const { bpm, seconds } of heldHeartRates(samples)) {
+  forEachHeartRate(samples, (bpm, seconds) => {
     beats += bpm * seconds;
     allS += seconds;
     lowest = Math.min(lowest, bpm);
     highest = Math.max(highest, bpm);
-  }
+  });
   return {
     avgHr: heartRateOrNull(beats / allS),
     minHr: heartRateOrNull(lowest),

@@ -1,6 +1,7 @@
 import type { GymSet } from '@/core/schemas';
 
-import { listIn, sizeIn, textIn, wordsIn, type Message, type Messages } from './decode';
+import type { Message, Messages } from './decode';
+import { listIn, sizeIn, textIn, wordsIn } from './fields';
 
 /** The working sets, without the rests. A watch lists its guesses at the exercise, best first. */
 export function setsOf(sets: readonly Message<'set'>[], messages: Messages): GymSet[] {

@@ -1,17 +1,18 @@
 import { foldZones, ZONE_COUNT, type WorkoutDraft } from '@/core/workouts';
 
-import { listIn, sizeIn, type Message, type Messages } from './decode';
-import { heldHeartRates, type Sample } from './samples';
+import type { Message, Messages } from './decode';
+import { listIn, sizeIn } from './fields';
+import { forEachHeartRate, type Sample } from './samples';
 
 type ZoneFields = Pick<WorkoutDraft, 'hrZonesS' | 'belowZonesS' | 'hrZoneFloors'>;
 
 /** Seconds below zone 1, then in each zone. A zone includes its lower limit. */
 function sampledTimes(samples: readonly Sample[], floors: readonly number[]): number[] {
   const times = Array<number>(floors.length + 1).fill(0);
-  for (const { bpm, seconds } of heldHeartRates(samples)) {
+  forEachHeartRate(samples, (bpm, seconds) => {
     const zone = floors.filter((floor) => bpm >= floor).length;
     times[zone] = (times[zone] ?? 0) + seconds;
-  }
+  });
   return times;
 }
 

@@ -227,10 +227,17 @@ test('a large file is read in pieces with pauses, as if read whole, and damage s
   const bytes = writeFit({ startAt, laps, sampleEveryS: 1 });
   const pause = vi.fn(async () => {});
   const whole = await new FitParser().parseAsync(new Uint8Array(bytes).buffer);
+  const { messages, samples } = await decode(bytes, pause);
 
-  expect(JSON.stringify(await decode(bytes, pause)) === JSON.stringify(whole.messages)).toBe(true);
-  expect(pause).toHaveBeenCalledTimes(3);
+  const { record, ...others } = whole.messages;
+  expect(messages).toEqual(others);
+  expect(samples.map(({ at, distanceM, bpm }) => [at, distanceM, bpm]).join('\n')).toBe(
+    record.map((one) => [Number(one.timestamp), one.distance, one.heart_rate]).join('\n'),
+  );
+  expect(bytes.length / pause.mock.calls.length).toBeLessThan(40_000);
 
-  bytes[bytes.length - 5] ^= 1;
-  await expect(readFit(bytes)).rejects.toMatchObject({ code: 'damaged' });
+  for (const at of [200, bytes.length >> 1, bytes.length - 5]) {
+    const damaged = bytes.with(at, bytes[at] ^ 1);
+    await expect(readFit(damaged)).rejects.toMatchObject({ code: 'damaged' });
+  }
 });
