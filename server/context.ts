@@ -9,7 +9,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type PgBoss from 'pg-boss';
 
 import type { Mailer } from './auth/mailer';
-import type { Database } from './db';
+import type { Database, Queryable } from './db';
 import type { PurchaseVerifier } from './premium/purchase-verifier';
 import type { Settings } from './settings';
 
@@ -25,6 +25,12 @@ export interface ServerContext extends OutsideWorld {
   jobs: PgBoss;
   mailer: Mailer;
   log: FastifyBaseLogger;
+}
+
+/** Enough for work that also runs in a transaction, or in a command without a server. */
+export interface DatabaseContext {
+  db: Queryable;
+  now: () => number;
 }
 
 export type App = FastifyInstance<

@@ -63,3 +63,8 @@ export const isProviderSource = (source: Source): boolean => PROVIDER_SOURCES.in
 /** Connections, chat and what providers send come down through sync; no device writes them. */
 export const isServerOwned = ({ type, row }: Change): boolean =>
   rulesOf(type).serverOnly ?? ('source' in row && isProviderSource(row.source));
+
+/** A device may delete chat messages, which is how a cleared chat stays cleared after a restore. */
+export const deviceMayWrite = (change: Change, held = change): boolean =>
+  (change.type === 'chatMessage' && change.row.deleted) ||
+  !(isServerOwned(change) || isServerOwned(held));

@@ -2,7 +2,7 @@ import { monthOf } from '@/core/dates';
 import { isBuiltInMetricId } from '@/core/metrics';
 import {
   dateOf,
-  isServerOwned,
+  deviceMayWrite,
   profileIdOf,
   rulesOf,
   type Change,
@@ -73,7 +73,7 @@ function objection(change: Change, writer: Writer, find: Lookup): PushResult | n
     if (profile.row.deleted)
       return { status: 'stale', winner: { type: 'profile', row: profile.row } };
   }
-  if (writer.role === 'device' && (isServerOwned(change) || (held && isServerOwned(held)))) {
+  if (writer.role === 'device' && !deviceMayWrite(change, held)) {
     return refuse('read_only', 'Only the server writes this record');
   }
   if (held) {

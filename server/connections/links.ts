@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { newConnection } from '@/core/connections';
 import { put } from '@/core/records';
-import type { ServerContext } from '@/server/context';
+import type { DatabaseContext, ServerContext } from '@/server/context';
 import { HttpError } from '@/server/http/errors';
 import { ownProfile, writeRecords } from '@/server/sync';
 
@@ -72,13 +72,15 @@ export function makeLinkDue(
   });
 }
 
-/** Forgets the credentials and keeps what was imported. Tells whether the provider revoked them. */
-export async function removeLink(context: ServerContext, accountId: string, id: string) {
-  const link = await withAccountLocked(context, accountId, async ({ tx, show }) => {
+/** Forgets the credentials and keeps what was imported. Returns the link as it was. */
+export const forgetLink = (context: DatabaseContext, accountId: string, id: string) =>
+  withAccountLocked(context, accountId, async ({ tx, show }) => {
     const [removed] = await tx.delete(providerLinks).where(ownLink(accountId, id)).returning();
     if (!removed) throw notConnected();
     await show(id, { status: 'disconnected', syncing: false, problem: null });
     return removed;
   });
-  return revokeLink(context, link);
-}
+
+/** Disconnects, and tells whether the provider revoked the credentials. */
+export const removeLink = async (context: ServerContext, accountId: string, id: string) =>
+  revokeLink(context, await forgetLink(context, accountId, id));

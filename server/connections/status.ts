@@ -4,13 +4,11 @@ import { hasPremium } from '@/core/account';
 import { connectionStatus, type ConnectionDraft } from '@/core/connections';
 import { put } from '@/core/records';
 import { accounts } from '@/server/account/tables';
-import type { ServerContext } from '@/server/context';
-import type { Queryable, Transaction } from '@/server/db';
+import type { DatabaseContext } from '@/server/context';
+import type { Transaction } from '@/server/db';
 import { selectRecords, writeRecords } from '@/server/sync';
 
 import { providerLinks } from './tables';
-
-type Context = Pick<ServerContext, 'now'> & { db: Queryable };
 
 interface LockedAccount {
   tx: Transaction;
@@ -24,7 +22,7 @@ interface LockedAccount {
  * row first could deadlock with either.
  */
 export function withAccountLocked<T>(
-  { db, now }: Context,
+  { db, now }: DatabaseContext,
   accountId: string,
   work: (locked: LockedAccount) => Promise<T>,
 ): Promise<T> {
@@ -52,7 +50,7 @@ export function withAccountLocked<T>(
 }
 
 /** Pauses an account's connections if its Premium has ended, and resumes them if it is back. */
-export function followPremium(context: Context, accountId: string): Promise<void> {
+export function followPremium(context: DatabaseContext, accountId: string): Promise<void> {
   return withAccountLocked(context, accountId, async ({ tx, premium, show }) => {
     const turned = await tx
       .update(providerLinks)

@@ -2,18 +2,13 @@ import { eq } from 'drizzle-orm';
 
 import { accounts } from '@/server/account/tables';
 import { followPremium } from '@/server/connections/status';
-import type { Queryable } from '@/server/db';
+import type { DatabaseContext } from '@/server/context';
 
 import type { VerifiedPurchase } from './purchase-verifier';
 
-interface Context {
-  db: Queryable;
-  now: () => number;
-}
-
 /** The one way that an account's Premium changes. */
 export async function setPremium(
-  context: Context,
+  context: DatabaseContext,
   accountId: string,
   premium: VerifiedPurchase,
 ): Promise<void> {
@@ -22,14 +17,18 @@ export async function setPremium(
 }
 
 /** Premium that nobody bought has no period. Without an end it lasts until it is ended. */
-export const grantPremium = (context: Context, accountId: string, until: number | null = null) =>
+export const grantPremium = (
+  context: DatabaseContext,
+  accountId: string,
+  until: number | null = null,
+) =>
   setPremium(context, accountId, {
     premiumStatus: 'active',
     premiumPeriod: null,
     premiumExpiresAt: until,
   });
 
-export const endPremium = (context: Context, accountId: string) =>
+export const endPremium = (context: DatabaseContext, accountId: string) =>
   setPremium(context, accountId, {
     premiumStatus: 'expired',
     premiumPeriod: null,

@@ -2,9 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { fields } from '@/core/schemas';
 import { eraseAccount } from '@/server/account/delete-account';
-import { accounts, deletedAccounts } from '@/server/account/tables';
+import { deletedAccounts } from '@/server/account/tables';
 import type { AdminCommand } from '@/server/context';
 import { startNewEpoch } from '@/server/sync/epoch';
+
+import { withdrawAccess } from './withdraw-access';
 
 async function readAccountIds(file: string): Promise<string[]> {
   const lines = (await readFile(file, 'utf8')).split('\n').map((line) => line.trim().toLowerCase());
@@ -25,11 +27,10 @@ export const restoreCommands = {
       const ids = await readAccountIds(file);
       await db.transaction(async (tx) => {
         for (const id of ids) await eraseAccount(tx, id);
-        // Consent may have been withdrawn since the backup, so everyone is asked again.
-        await tx.update(accounts).set({ aiConsent: false });
+        await withdrawAccess({ db: tx, now: Date.now });
         await startNewEpoch(tx);
       });
-      return `Deletions replayed: ${ids.length}. Devices will send again what they hold.`;
+      return `Deletions replayed: ${ids.length}. Everyone is signed out; devices send what they hold once they sign in.`;
     },
   },
 } satisfies Record<string, AdminCommand>;

@@ -1,5 +1,5 @@
 import { chunks } from '@/core/collections';
-import { isServerOwned, type Change } from '@/core/records';
+import { deviceMayWrite, type Change } from '@/core/records';
 import { beats, merged, type PullReply } from '@/core/sync';
 import type { Journal } from '@/services/journal';
 import { transactRows, type RowTransaction } from '@/services/journal/row-transaction';
@@ -27,7 +27,7 @@ async function queueEverything({ documents }: Journal): Promise<void> {
       for (const key of keys) {
         const { type } = parseShardKey(key);
         for (const { row } of rows.all(key)) {
-          if (!isServerOwned({ type, row })) rows.set({ type, row }, { row, dirty: true });
+          if (deviceMayWrite({ type, row })) rows.set({ type, row }, { row, dirty: true });
         }
       }
     });
@@ -45,7 +45,12 @@ export async function savePage(
   await transactRows(journal.documents, page.changes.map(shardKeyOf), async (rows) => {
     // Another tab, or a discard, moved the cursor while this page was on its way.
     if (rows.meta().cursor !== askedWith) return;
-    if (page.restart === 'discard') await rows.empty(await rows.shardKeys());
+    if (page.restart) {
+      // A restored server has ended every connection, also those that it never knew of.
+      const isVoid = (key: string) =>
+        page.restart === 'discard' || parseShardKey(key).type === 'connection';
+      await rows.empty((await rows.shardKeys()).filter(isVoid));
+    }
     for (const change of page.changes) mergeChange(rows, change);
     rows.updateMeta({
       cursor: page.cursor,
