@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 
 import type { RecordType, Row } from '@/core/records';
 import type { Database } from '@/server/db';
+import { selectRecords } from '@/server/sync';
 import { recordSql } from '@/server/sync/record-sql';
 
 const PAGE_ROWS = 500;
@@ -32,10 +33,7 @@ export async function openSnapshot(pool: Database) {
     await db.execute(sql`close records`);
   }
 
-  async function all<T extends RecordType>(type: T, where: SQL): Promise<Row<T>[]> {
-    const { rows } = await db.execute(recordSql[type].select(where));
-    return rows.map(({ row }) => row as Row<T>);
-  }
+  const all = <T extends RecordType>(type: T, where: SQL) => selectRecords(db, type, where);
 
   return { pages, all, close };
 }

@@ -10,7 +10,7 @@ import { recordSql, tombstoneSql, unionAll } from './record-sql';
 
 /** Records of one type. `where` names columns as SQL does, and may end in an order and a limit. */
 export async function selectRecords<T extends RecordType>(
-  db: Queryable,
+  db: Pick<Queryable, 'execute'>,
   type: T,
   where: SQL,
 ): Promise<Row<T>[]> {
@@ -60,13 +60,14 @@ export function changesBetween(db: Queryable, accountId: string, after: number, 
  * sync gets these ahead of their turn, so the app is usable while the years arrive.
  */
 export function headStart(db: Queryable, accountId: string, after: number, since: LocalDate) {
+  // Dates are indexed by profile, so asking by account would search every account's rows.
+  const recent = sql`profile_id = any(array(select id from profiles where account_id = ${accountId}))
+    and date >= ${since} order by date desc`;
   return selectChanges(
     db,
     RECORD_TYPES.map((type) => {
-      const recent = rulesOf(type).dated ? sql`and date >= ${since} order by date desc` : sql``;
-      return recordSql[type].select(
-        sql`account_id = ${accountId} and seq > ${after} ${recent} limit ${PULL_PAGE_ROWS}`,
-      );
+      const wanted = rulesOf(type).dated ? recent : sql`account_id = ${accountId}`;
+      return recordSql[type].select(sql`seq > ${after} and ${wanted} limit ${PULL_PAGE_ROWS}`);
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { addDays, DAY_MS, localDateOf } from '@/core/dates';
@@ -9,6 +9,7 @@ import { startTestBackend, testEmail } from '@/dev/testing/test-backend';
 import { openTestDevice } from '@/dev/testing/test-device';
 import { removeExpiredTokens } from '@/server/auth/routes';
 import { emailLinks, quotas } from '@/server/auth/tables';
+import { headStart } from '@/server/sync/read-records';
 import { RECORD_TABLES } from '@/server/sync/table-registry';
 import { discardRefused, refusedChanges } from '@/services/sync/outbox';
 
@@ -114,4 +115,18 @@ test('a row that is rewritten during a pull is in that pull', async () => {
     await rewriting;
   }
   expect([...counts]).toEqual([1]);
+});
+
+test("a first sync finds an account's recent days by profile and date, without a search", async () => {
+  const { seed, account, profileId } = await backend.createUser();
+  await seed(loggedDays(profileId, 'mood', '2040-01-31', Array(2000).fill(3)));
+  const { db } = backend.context;
+  await db.execute('analyze entries');
+  const explaining = { execute: (query) => db.execute(sql`explain ${query}`) };
+
+  expect(await headStart(db, account.id, 0, '2040-01-01')).toHaveLength(1 + 31);
+  const plan = await headStart(explaining, account.id, 0, '2040-01-01');
+  expect(plan.flatMap(Object.values).join('\n')).toMatch(
+    /entries_profile_id_date_index.*\n.*Index Cond: .*profile_id.* AND .*date/,
+  );
 });
