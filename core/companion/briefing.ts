@@ -33,6 +33,8 @@ export interface Briefing {
   task: string | null;
   /** Units that the facts use and the person may have made up. */
   units: string[];
+  /** What the facts call each metric, measurement and habit. */
+  names: string[];
 }
 
 export interface Disclosure {
@@ -74,6 +76,7 @@ function factsOf(scope: Scope, own: { workout?: string[]; patterns: string[]; no
     instructions: INSTRUCTIONS,
     facts: sections.filter(({ lines }) => lines.length > 0),
     units: [...new Set(scope.topics.flatMap(({ unit }) => unit ?? []))],
+    names: scope.topics.map(({ name }) => name),
   };
 }
 

@@ -1,6 +1,7 @@
 import { groupBy } from '@/core/collections';
 
 import { findFigures, type Figure, type Passage, type Quantity } from './figures';
+import { topicBefore } from './named-topics';
 
 export interface CheckedReply {
   text: string;
@@ -8,9 +9,11 @@ export interface CheckedReply {
 }
 
 /** A text that was sent. Figures that an earlier reply made up do not vouch for a later one. */
-export interface SentText {
+interface SentText {
   text: string;
   unverified?: readonly Passage[];
+  /** The topics that it speaks of. With none, its figures can be anything's. */
+  topics?: readonly string[];
 }
 
 const MAX_REPLY_LENGTH = 20_000;
@@ -49,14 +52,32 @@ export function checkReply(
   sent: readonly SentText[],
   ownUnits: readonly string[] = [],
 ): CheckedReply {
+  const text = plainText(reply);
   const known = groupBy(
-    sent.flatMap((source) => sentQuantities(source, ownUnits)),
+    sent.flatMap(({ topics = [], ...source }) =>
+      sentQuantities(source, ownUnits).map((quantity) => ({ ...quantity, topics })),
+    ),
     ({ dimension }) => dimension,
   );
-  const wasSent = ({ readings }: Figure) =>
-    readings.some((quoted) => known.get(quoted.dimension)?.some((fact) => roundsTo(fact, quoted)));
+  const allTopics = [...new Set(sent.flatMap(({ topics = [] }) => topics))];
 
-  const text = plainText(reply);
+  /** A figure that is given as energy is not vouched for by the same figure for mood. */
+  function factsFor(topic: string | null, dimension: string) {
+    const facts = known.get(dimension) ?? [];
+    // "Heart rate" may be short for the resting one.
+    const isMeant = (name: string) => topic !== null && name.includes(topic);
+    // In "mood after good sleep was 4/5", sleep has no such figure and so is not meant.
+    const hasSuch = facts.some(({ topics }) => topics.length > 0 && topics.every(isMeant));
+    return facts.filter(({ topics }) => !hasSuch || topics.length === 0 || topics.some(isMeant));
+  }
+
+  function wasSent({ at, readings }: Figure) {
+    const topic = topicBefore(text, at, allTopics);
+    return readings.some((quoted) =>
+      factsFor(topic, quoted.dimension).some((fact) => roundsTo(fact, quoted)),
+    );
+  }
+
   const strays = findFigures(text, ownUnits).filter((figure) => !wasSent(figure));
   // Both ends of a range share one passage.
   const passages = new Map(strays.map((figure) => [figure.at, figure.text]));

@@ -140,7 +140,7 @@ function readingsOf(groups: Groups, units: readonly Unit[]): [Quantity[], Quanti
   return [numberReadings(amount, dimension, size), numberReadings(low, dimension, size)];
 }
 
-const literal = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+export const literal = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 
 /** Every number with a unit in a text. `ownUnits` are those of the person's own metrics. */
 export function findFigures(text: string, ownUnits: readonly string[] = []): Figure[] {

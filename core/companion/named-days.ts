@@ -20,6 +20,8 @@ const MONTHS = (
   });
 
 const ISO_DATE = /\d{4}-\d\d-\d\d/g;
+/** "14 days" and "zone 2" name no day of a month. */
+const COUNT = /\d+[ -](?:day|night|week|session|rep|set|time)s?\b|\b(?:zone|rep|set|split) \d+/gi;
 
 function withoutFigures(text: string, ownUnits: readonly string[]): string {
   const letters = text.split('');
@@ -43,7 +45,11 @@ export function namedDays(
     return days;
   });
   // "The 5th", "5. Dezember" and "5 de enero" all have the number, so it stands for any month.
-  const inAnyMonth = rest.match(/(?<!\d)\d\d?(?!\d)/g)?.map(Number) ?? [];
+  const inAnyMonth =
+    rest
+      .replace(COUNT, '#')
+      .match(/(?<!\d)\d\d?(?!\d)/g)
+      ?.map(Number) ?? [];
 
   return (date) => {
     const day = Number(date.slice(8));

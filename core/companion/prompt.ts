@@ -1,8 +1,10 @@
 import type { Turn } from '@/core/chat';
+import { groupBy } from '@/core/collections';
 
 import type { Briefing } from './briefing';
 import { checkReply, plainText, type CheckedReply } from './check-reply';
 import { namedDays } from './named-days';
+import { topicFinder } from './named-topics';
 import { dateOfLine } from './wording';
 
 export interface Prompt {
@@ -29,11 +31,15 @@ export const attachedText = (text: string): string =>
  * days hold nearly every likely figure somewhere, so a day vouches only when it is spoken of.
  */
 export function checkAnswer(reply: string, briefing: Briefing, question = ''): CheckedReply {
-  const { facts, turns, today, units } = briefing;
+  const { facts, turns, today, units, names } = briefing;
   const exchange = [...turns.slice(-2).map(({ text }) => text), question, plainText(reply)];
   const isNamed = namedDays(exchange.join('\n\n'), today, units);
-  const vouching = facts.flatMap(({ lines, byDay }) =>
-    byDay ? lines.filter((line) => isNamed(dateOfLine(line))) : lines,
+  const clauses = facts.flatMap(({ lines, byDay }) =>
+    byDay ? lines.flatMap((line) => (isNamed(dateOfLine(line)) ? line.split('; ') : [])) : lines,
   );
-  return checkReply(reply, [{ text: vouching.join('\n') }, ...turns, { text: question }], units);
+  const topicsIn = topicFinder(names);
+  const vouching = [...groupBy(clauses, (clause) => topicsIn(clause).join('\n')).values()].map(
+    (alike) => ({ text: alike.join('\n'), topics: topicsIn(alike[0] ?? '') }),
+  );
+  return checkReply(reply, [...vouching, ...turns, { text: question }], units);
 }

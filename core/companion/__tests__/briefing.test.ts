@@ -219,6 +219,7 @@ test.each([
   ['You slept 6 h 40 min last night.', '', ['6 h 40 min']],
   ['On 13 May you slept 6 h 40 min.', '', ['6 h 40 min']],
   ['On 12 April you may have slept 6 h 40 min.', '', ['6 h 40 min']],
+  ['Over 12 nights you once slept 6 h 40 min.', '', ['6 h 40 min']],
   ['You slept 7 h 29 min last night.', '', []],
   ['The Friday before last you slept 7 h 18 min.', '', []],
   ['On 2026-05-12 you slept 6 h 40 min.', '', []],
@@ -232,4 +233,25 @@ test.each([
   const nights = Array.from({ length: 90 }, (_, index) => 360 + index);
   const briefing = chatBriefing(journalWith({ entries: logged('sleep', nights) }));
   expect(checkAnswer(reply, briefing, question).unverified.map(({ text }) => text)).toEqual(marked);
+});
+
+test.each([
+  ['Your energy was 4/5.', ['4/5']],
+  ['Energy averaged about 2/5, and mood: 4/5.', []],
+  ['Your resting heart rate has been at 70 bpm.', ['70 bpm']],
+  ['Your heart rate was 52 bpm at rest.', []],
+  ['Your mood after good sleep was 4/5.', []],
+  ['You felt good, at 4/5, with an energy of 2/5.', []],
+  ['“Novel” reached 30 pages, and your Diary 30 pages.', ['30 pages']],
+])('a figure must belong to what it follows: %j', (reply, marked) => {
+  const [novel, diary] = [ownMetric('Novel'), ownMetric('Diary')];
+  const values = { sleep: 420, mood: 4, energy: 2, heart_rate: 70, resting_heart_rate: 52 };
+  const entries = Object.entries(values).flatMap(([key, value]) => logged(key, [value]));
+  const journal = journalWith({
+    metrics: [novel.metric, diary.metric],
+    entries: [...entries, novel.entry, { ...diary.entry, value: 30 }],
+  });
+  expect(checkAnswer(reply, chatBriefing(journal)).unverified).toEqual(
+    marked.map((text) => ({ text, at: reply.indexOf(text) })),
+  );
 });
