@@ -1,12 +1,5 @@
 export { scaleNamed } from './column-decisions';
-export {
-  canReplace,
-  importEdits,
-  planImport,
-  reconcile,
-  type ImportRequest,
-  type Plan,
-} from './plan';
+export { canReplace, importEdits, planImport, type ImportRequest, type Plan } from './plan';
 export { previewCsv, previewFile, type ColumnPreview, type Preview } from './preview';
 export {
   isProblem,

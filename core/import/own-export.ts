@@ -128,6 +128,7 @@ export function* readExported(
   });
   const targets = new Map<string, Target | null>();
   const readings: Reading[] = [];
+  const ids = new Set<string>();
   let destination = profile;
 
   function targetOf(cell: Cells): Target | null {
@@ -162,6 +163,8 @@ export function* readExported(
         ? exported.value !== null || exported.emotions !== null
         : exported.value !== null && converterFor(target, unit)?.(1).unit === unit);
     if (!isWhole) return skips.add('damaged', row.number, row.cells.join(', '));
+    if (ids.has(exported.id)) return skips.add('repeated', row.number, row.cells.join(', '));
+    ids.add(exported.id);
 
     const value = exported.value ?? 0;
     readings.push({

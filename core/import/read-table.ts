@@ -3,6 +3,7 @@ import { readHeader, type Header } from './headers';
 import type { Layout, ValuePlace } from './layout';
 import { excerpt, MAX_COLUMNS } from './problems';
 import { isPlaceholder, parseQuantityIn, type Quantity } from './quantities';
+import { remembered } from './remembered';
 import type { CsvRow } from './split-rows';
 import { parseStamp, parseTime, type Stamp } from './stamps';
 import { plainText } from './words';
@@ -75,6 +76,8 @@ export function* readTable(
 ): Work<Table> {
   const rows: TableRow[] = [];
   const columns = new Map<string, Column>();
+  const stampIn = remembered(parseStamp);
+  const quantitiesIn = remembered((unit) => remembered((text) => parseQuantityIn(unit, text)));
   const narrowest = rawRows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
   const width = Math.max(names.length, narrowest);
   /** A date without a time, which the times without a date below it belong to. */
@@ -82,11 +85,11 @@ export function* readTable(
 
   function stampOf(row: CsvRow, index: number): Stamp | null {
     const cell = cellAt(row, index);
-    const own = parseStamp(cell);
+    const own = stampIn(cell);
     const time = own?.time ?? parseTime(own || !cell ? cellAt(row, layout.time) : cell);
     if (own || !time) heading = time ? null : own;
     const stamp = own ?? heading;
-    return stamp && { ...stamp, time };
+    return !stamp || stamp.time === time ? stamp : { ...stamp, time };
   }
 
   function columnFor(row: CsvRow, place: ValuePlace): Column {
@@ -120,7 +123,7 @@ export function* readTable(
       if (!text) continue;
       file.budget.values--;
       const column = columnFor(raw, place);
-      column.cells.push({ row, text, quantity: parseQuantityIn(column.header.unit, text) });
+      column.cells.push({ row, text, quantity: quantitiesIn(column.header.unit ?? '')(text) });
     }
   });
 

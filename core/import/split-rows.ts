@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { groupBy } from '@/core/collections';
 
 import { MAX_COLUMNS, MAX_VALUES, type Problem } from './problems';
+import { remembered } from './remembered';
 import { parseStamp } from './stamps';
 import type { Work } from './work';
 
@@ -52,6 +53,7 @@ function splitWindow(window: string, delimiter: string) {
 /** The rows that hold anything, with their cells trimmed. Lines must end in "\n". */
 export function* splitRows(text: string, delimiter: string): Work<CsvRow[] | Problem> {
   const rows: CsvRow[] = [];
+  const trimmed = remembered((cell) => cell.trim());
   let number = 0;
   for (let start = 0; start < text.length;) {
     const parsed = splitWindow(text.slice(start, start + WINDOW_LENGTH), delimiter);
@@ -65,7 +67,7 @@ export function* splitRows(text: string, delimiter: string): Work<CsvRow[] | Pro
       number++;
       const swallowedRows = errors.length > 0 && data.some((cell) => cell.trim().includes('\n'));
       if (swallowedRows) return { problem: 'brokenQuotes', row: number };
-      const cells = data.map((cell) => cell.trim());
+      const cells = data.map(trimmed);
       const width = cells.findLastIndex(Boolean) + 1;
       if (width > MAX_COLUMNS) return { problem: 'tooManyColumns', row: number };
       cells.length = Math.min(cells.length, MAX_COLUMNS);

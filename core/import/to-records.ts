@@ -6,6 +6,7 @@ import { forEach, type Work } from './work';
 export type ReadingRow = Draft<'entry'> | Draft<'measurement'>;
 
 export const typeOfRow = (row: ReadingRow) => ('metricId' in row ? 'entry' : 'measurement');
+export const unitOfRow = (row: ReadingRow) => ('unit' in row ? row.unit : '');
 
 /** The metric or measurement type that a row is a reading of. */
 export const subjectOfRow = (row: ReadingRow): string =>
@@ -21,9 +22,12 @@ const secondsOf = (time: string) =>
   time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);
 
 /** The records that readings stand for. Their ids follow from the file, on any device. */
-export function* toRecords(readings: readonly Reading[], profileId: string): Work<Incoming[]> {
+export function* toRecords(
+  readings: readonly Reading[],
+  profileId: string,
+  importId: string | null,
+): Work<Incoming[]> {
   const incoming = new Map<string, Incoming>();
-  const formerIds = new Set<string>();
 
   function idOf({ target, date, written, place, exported }: Reading, source: string): string {
     if (!exported)
@@ -39,14 +43,11 @@ export function* toRecords(readings: readonly Reading[], profileId: string): Wor
 
   yield* forEach(readings, (reading) => {
     const { target, date, time, amount, place, exported } = reading;
-    if (exported && formerIds.has(exported.id)) return;
-    if (exported) formerIds.add(exported.id);
-
     const source = exported && !isProviderSource(exported.source) ? exported.source : 'file_import';
     const id = idOf(reading, source);
     const sortKey = exported?.sortKey ?? (time ? secondsOf(time) : 0) + place;
     const externalId = exported?.externalId ?? null;
-    const common = { id, profileId, date, source, sortKey, externalId, importId: null };
+    const common = { id, profileId, date, source, sortKey, externalId, importId };
     const row: ReadingRow =
       target.kind === 'metric'
         ? {

@@ -25,6 +25,6 @@ export async function importText(
   });
   if (!plan) throw new Error('The file leaves a question open');
   const request = { id: randomUUID(), profileId, fileName: 'test.csv', now: Date.now(), replace };
-  const count = await importPreview(journal, { preview, plan }, request, progress);
+  const count = await importPreview(journal, preview, request, progress);
   return { id: request.id, preview, plan, count };
 }

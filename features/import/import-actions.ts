@@ -6,7 +6,6 @@ import {
   planImport,
   previewFile,
   readCsv,
-  reconcile,
   undoEdits,
   type Choices,
   type CsvFile,
@@ -70,12 +69,12 @@ export async function reviewFile(
     metrics: metricsOf(profileId, await read('metric', profileId)),
     customTypes: await read('measurementType', profileId),
   };
-  const preview = await runWork(between(0, 0.4, previewFile(file, destination, choices)), progress);
+  const preview = await runWork(between(0, 0.6, previewFile(file, destination, choices)), progress);
   if (preview.questions.length > 0) return { choices, destination, preview, plan: null };
 
   const held = await heldAround(read, profileId, preview);
   const plan = await runWork(
-    between(0.4, 1, planImport(preview.readings, profileId, held)),
+    between(0.6, 1, planImport(preview.readings, profileId, held)),
     progress,
   );
   return { choices, destination, preview, plan };
@@ -84,17 +83,16 @@ export async function reviewFile(
 /** Imports all of a preview's new readings or none of them. Resolves to how many it wrote. */
 export async function importPreview(
   journal: Journal,
-  { preview, plan: previewed }: { preview: Preview; plan: Plan },
+  preview: Preview,
   request: Omit<ImportRequest, 'targets'>,
   progress?: Progress,
 ): Promise<number> {
   const targets = preview.columns.map(({ target }) => target);
   const written = await journal.write(async (read) => {
-    // Planned again under the lock, since a sync may have brought rows after the preview.
+    // Compared again under the lock, since a sync may have brought rows after the preview.
     const held = await heldAround(read, request.profileId, preview);
-    const plan = await runWork(between(0, 0.3, reconcile(previewed.incoming, held)), progress);
     const edits = await runWork(
-      between(0.3, BEFORE_SAVING, importEdits(plan, { ...request, targets })),
+      between(0, BEFORE_SAVING, importEdits(preview.readings, held, { ...request, targets })),
       progress,
     );
     progress?.onProgress?.(BEFORE_SAVING);

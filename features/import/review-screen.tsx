@@ -12,7 +12,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useLeaveGuard } from '@/components/use-leave-guard';
 import { WhenLoaded } from '@/components/when-loaded';
-import { canReplace, type CsvFile, type Plan, type Setting } from '@/core/import';
+import { canReplace, type CsvFile, type Setting } from '@/core/import';
 
 import { ColumnsCards } from './columns-cards';
 import { counted } from './import-text';
@@ -41,10 +41,14 @@ function SettingsCard(props: { title: string; settings: Setting[]; onChoose: Cho
   );
 }
 
-function DifferingCard(props: { plan: Plan; replace: boolean; onChange: (on: boolean) => void }) {
+function DifferingCard(props: {
+  count: number;
+  replace: boolean;
+  onChange: (on: boolean) => void;
+}) {
   const { t } = useTranslation();
-  const differing = t('dataImport.differing.text', counted(props.plan.differing.length));
-  return canReplace(props.plan) ? (
+  const differing = t('dataImport.differing.text', counted(props.count));
+  return canReplace(props.count) ? (
     <Card>
       <SwitchRow
         title={t('dataImport.differing.replace')}
@@ -99,7 +103,7 @@ export function ReviewScreen({ name, file, onClose, onDone }: Props) {
 
   const { preview, plan } = review;
   const count = plan
-    ? plan.added.length + (replace && canReplace(plan) ? plan.differing.length : 0)
+    ? plan.added + (replace && canReplace(plan.differing) ? plan.differing : 0)
     : 0;
   const idleLabel = t(plan ? 'dataImport.review.nothingNew' : 'dataImport.title');
 
@@ -112,8 +116,8 @@ export function ReviewScreen({ name, file, onClose, onDone }: Props) {
           settings={preview.asked}
           onChoose={onChoose}
         />
-        {plan && plan.differing.length > 0 && (
-          <DifferingCard plan={plan} replace={replace} onChange={setReplace} />
+        {plan && plan.differing > 0 && (
+          <DifferingCard count={plan.differing} replace={replace} onChange={setReplace} />
         )}
         <ColumnsCards review={review} onChoose={onChoose} />
         <SettingsCard
@@ -144,7 +148,7 @@ export function ReviewScreen({ name, file, onClose, onDone }: Props) {
           label={count > 0 ? t('dataImport.review.import', counted(count)) : idleLabel}
           disabled={count === 0}
           busy={isStale}
-          onPress={() => plan && saving.save(preview, plan, replace)}
+          onPress={() => saving.save(preview, replace)}
         />
       </View>
       {guard.question}

@@ -40,7 +40,7 @@ export function ReviewSummary({ name, review, onClose }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const { preview, plan } = review;
-  const [headline, text = preview.span && spanText(preview.span, today)] = headlineOf(review);
+  const [headline, text] = headlineOf(review);
   const skipped = preview.skipped.reduce((sum, { count }) => sum + count, 0);
 
   return (
@@ -62,7 +62,7 @@ export function ReviewSummary({ name, review, onClose }: Props) {
           onPress={onClose}
         />
       </Row>
-      <Text tone="supporting">{text}</Text>
+      <Text tone="supporting">{text ?? (preview.span && spanText(preview.span, today))}</Text>
       <Row wrap>
         <Badge hue="slate" label={t('dataImport.rows', counted(preview.rows))} />
         {plan && plan.alreadyHeld > 0 && (

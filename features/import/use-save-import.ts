@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Plan, Preview } from '@/core/import';
+import type { Preview } from '@/core/import';
 import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
@@ -16,14 +16,14 @@ export function useSaveImport(fileName: string, onDone: (outcome: Outcome) => vo
   const [progress, setProgress] = useState<number | null>(null);
   const [failed, setFailed] = useState(false);
 
-  function save(preview: Preview, plan: Plan, replace: boolean) {
+  function save(preview: Preview, replace: boolean) {
     const request = { id: newId(), profileId, fileName, now: now(), replace };
     const hasBody = preview.columns.some(
       ({ target, count }) => target && target.kind !== 'metric' && count > 0,
     );
     setFailed(false);
     setProgress(0);
-    importPreview(journal, { preview, plan }, request, { onProgress: setProgress }).then(
+    importPreview(journal, preview, request, { onProgress: setProgress }).then(
       (count) => onDone({ count, hasBody }),
       () => {
         setProgress(null);

@@ -76,11 +76,14 @@ test('a damaged file never throws, yields only valid records, and adds nothing t
     const targets = columns.map(({ target }) => target);
     const request = { id: profileId, profileId, fileName: text, now: 1, replace: false, targets };
     const stamp = { updatedAt: 1, mutationId: profileId };
-    const checked = finish(importEdits(plan, request)).map((edit) =>
-      checkChange(stamped(edit, stamp, undefined)),
-    );
+    const edits = finish(importEdits(readings, [], request));
+    const checked = edits.map((edit) => checkChange(stamped(edit, stamp, undefined)));
     expect(checked.filter((item) => !isChange(item))).toEqual([]);
-    expect(finish(planImport(readings, profileId, plan.added)).added).toEqual([]);
+
+    const saved = edits.map(({ row }) => row).filter((row) => 'sortKey' in row);
+    expect(saved).toHaveLength(plan.added);
+    expect(finish(planImport(readings, profileId, saved)).added).toBe(0);
+    expect(finish(importEdits(readings, saved, request))).toEqual([]);
   });
   fc.assert(property, { seed: 20_260_413, numRuns: 1000 });
 });

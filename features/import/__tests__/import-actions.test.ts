@@ -147,3 +147,17 @@ test('a file over the limit is refused unread', async () => {
   expect(file.readBytes).not.toHaveBeenCalled();
   expect(file.discard).toHaveBeenCalled();
 });
+
+test('the preview counts what is then saved, and a row that an export lists twice is one', async () => {
+  const { add } = await setUp();
+  await add(stepsOn14th(500));
+  expect(await add(SCALE)).toMatchObject({ count: 5, plan: { added: 5, alreadyHeld: 1 } });
+
+  const header = 'date,type,value,unit,source,typeKey,typeUnit,sortKey,id';
+  const row = `2020-01-05,waist,80,cm,manual,waist,,0,${randomUUID()}`;
+  expect(await add([header, row, row].join('\n'))).toMatchObject({
+    count: 1,
+    plan: { added: 1 },
+    preview: { skipped: [{ reason: 'repeated', count: 1 }] },
+  });
+});
