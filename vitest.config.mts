@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     // Each server test holds up to 36 of PostgreSQL's usual 100 connections.
     maxWorkers: Math.min(availableParallelism(), 3),
+    // Files share their modules, so none may mock one or leave a global changed.
+    isolate: false,
     projects: [
       {
         extends: true,
@@ -24,6 +26,8 @@ export default defineConfig({
           include: ['server/**/__tests__/**/*.test.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          // No test crashes PostgreSQL, so no commit needs to wait for the disk.
+          env: { PGOPTIONS: '-c synchronous_commit=off' },
         },
       },
     ],

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { healthEdits, sleepByWakingDay } from '@/core/device-health';
 
 vi.stubEnv('TZ', 'Europe/Berlin');
+afterAll(() => vi.unstubAllEnvs());
 
 const sleep = (...spans) => [
   ...sleepByWakingDay(

@@ -10,7 +10,7 @@ import { polarExercise } from '@/dev/providers/sample/polar';
 
 import { daysAgo, testWorld } from './setup';
 
-const world = testWorld({ PROVIDER_TIMEOUT_MS: '3000' });
+const world = testWorld();
 
 /** `signUp` returns a function that records one more workout at the provider. */
 const CLIENTS = [
@@ -66,7 +66,12 @@ describe.each(CLIENTS)('$name', ({ name, provider, workoutCall, signUp }) => {
       train(daysAgo(1));
       // Twice, since a 401 is tried again with a fresh token.
       faults.push({ on: workoutCall, ...fault }, { on: workoutCall, ...fault });
-      expect(await syncNow(user, provider)).toMatchObject({ status: 'error', problem, lastSyncAt });
+      const { settings } = backend.context;
+      const usualMs = settings.PROVIDER_TIMEOUT_MS;
+      if (fault.hang) settings.PROVIDER_TIMEOUT_MS = 500;
+      const failed = await syncNow(user, provider);
+      settings.PROVIDER_TIMEOUT_MS = usualMs;
+      expect(failed).toMatchObject({ status: 'error', problem, lastSyncAt });
       expect((await storedLink(backend, user, provider))!.cursor).toEqual(cursor);
       expect(requests).not.toContain('GET /elsewhere');
 
