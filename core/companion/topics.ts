@@ -26,7 +26,9 @@ function withUnit(typed: string | null, size = 1): Pick<Topic, 'unit' | 'format'
   // "in" would be found in "3 in a row".
   const name = typed?.trim() === 'in' ? 'inches' : typed?.trim();
   const unit = name ? quoted(name).slice(1, -1) : undefined;
-  return { unit, format: (value) => listed([number(value / size), unit], ' ') };
+  const format = (value: number) =>
+    listed([number(value / size), unit], ' ').replace(/^(1 (?:drink|meal))s$/, '$1');
+  return { unit, format };
 }
 
 function metricTopics({ profileId, metrics, entries, units }: JournalWindow): Topic[] {

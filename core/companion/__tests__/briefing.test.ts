@@ -75,7 +75,7 @@ test('blank days are absent, and a real zero counts', () => {
   const briefing = chatBriefing(journalWith({ entries }));
   expect(section(briefing, 'Summary')).toEqual([
     expect.stringContaining('Sleep: mean 7 h over 4 days, lowest 6 h, highest 8 h.'),
-    expect.stringContaining('Alcohol: mean 1 drinks over 4 days'),
+    expect.stringContaining('Alcohol: mean 1 drink over 4 days'),
   ]);
   expect(section(briefing, 'Daily values')).toEqual([
     'Mon 2026-06-29: Sleep 7 h; Alcohol 4 drinks',
@@ -254,4 +254,9 @@ test.each([
   expect(checkAnswer(reply, chatBriefing(journal)).unverified).toEqual(
     marked.map((text) => ({ text, at: reply.indexOf(text) })),
   );
+});
+
+test('one drink is written in the singular', () => {
+  const briefing = chatBriefing(journalWith({ entries: logged('alcohol', [1, 3, 0]) }));
+  expect(section(briefing, 'Summary')[0]).toContain('lowest 1 drink, highest 3 drinks');
 });
