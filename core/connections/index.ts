@@ -1,15 +1,11 @@
 import { naturalId, type Draft } from '@/core/records';
-import type { ProviderId } from '@/core/schemas';
+import { providerSchema, type ProviderId } from '@/core/schemas';
 
 export type ConnectionDraft = Draft<'connection'>;
 export type ConnectionStatus = ConnectionDraft['status'];
 export type ConnectionProblem = NonNullable<ConnectionDraft['problem']>;
 
-export const PROVIDER_IDS: readonly ProviderId[] = [
-  'training_platform',
-  'activity_platform',
-  'strength_logger',
-];
+export const PROVIDER_IDS: readonly ProviderId[] = providerSchema.options;
 
 /** How each provider is connected on a server. Null where its operator has not set it up. */
 export type ConnectMethods = Record<ProviderId, 'oauth' | 'key' | null>;

@@ -158,5 +158,3 @@ export async function startMemoryServer(now: () => number = Date.now) {
     },
   };
 }
-
-export type MemoryServer = Awaited<ReturnType<typeof startMemoryServer>>;
