@@ -1,5 +1,7 @@
 import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 
+import { pause } from '@/services/pause';
+
 import { Spinner } from './when-loaded';
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -39,13 +41,11 @@ export function deferred<Props extends object>(
 export const deferredScreen = <Props extends object>(load: () => Promise<ComponentType<Props>>) =>
   deferred(load, <Spinner />);
 
-const PAUSE_MS = 50;
-
 /** Fetches deferred code one piece at a time, so that it opens at once and works offline. */
 export async function preloadDeferred(): Promise<void> {
   for (let load = loaders.shift(); load; load = loaders.shift()) {
     // A piece that fails here is fetched again when it is shown.
     await load().catch(() => undefined);
-    await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+    await pause();
   }
 }

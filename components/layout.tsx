@@ -16,8 +16,13 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
 });
 
+// A browser applies a style that is made once far faster than one written in line.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+
 export function Column({ gap, fill, style, ...props }: Props) {
-  return <View {...props} style={[fill && styles.fill, gap && { gap: SPACE[gap] }, style]} />;
+  return <View {...props} style={[fill && styles.fill, gap && gaps[gap], style]} />;
 }
 
 export function Row({
@@ -36,7 +41,7 @@ export function Row({
         fill && styles.fill,
         wrap && styles.wrap,
         spread && styles.spread,
-        { gap: SPACE[gap] },
+        gaps[gap],
         style,
       ]}
     />

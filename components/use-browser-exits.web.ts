@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
 
+import { holdPage } from '@/services/hold-page';
+
 /** Guards the ways out of a form that the navigator cannot hold back: Back, reload and close. */
 export function useBrowserExits(unsaved: boolean): { stay: () => void } {
   const formPath = useRef<string>(null);
@@ -7,9 +9,7 @@ export function useBrowserExits(unsaved: boolean): { stay: () => void } {
   useEffect(() => {
     if (!unsaved) return;
     formPath.current = location.pathname;
-    const ask = (event: BeforeUnloadEvent) => event.preventDefault();
-    addEventListener('beforeunload', ask);
-    return () => removeEventListener('beforeunload', ask);
+    return holdPage();
   }, [unsaved]);
 
   return {

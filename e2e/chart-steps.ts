@@ -9,7 +9,7 @@ export const drawnLines = (page, days) =>
     // The first two drawings hold the grid and the baseline.
     return [...plot.querySelectorAll('svg')].slice(2).map((svg) => {
       const origin = svg.getBoundingClientRect();
-      const paths = [...svg.querySelectorAll('path:not([stroke=none])')];
+      const paths = [...svg.querySelectorAll('path:not([stroke=transparent])')];
       return {
         color: paths[0].getAttribute('stroke'),
         dashes: paths[0].getAttribute('stroke-dasharray'),

@@ -1,6 +1,4 @@
 import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { DateSpan, LocalDate } from '@/core/dates';
 import type { DatedType, RecordType, Row } from '@/core/records';
@@ -8,6 +6,7 @@ import type { Profile } from '@/core/schemas';
 import type { DocumentCache } from '@/services/journal/documents';
 import { liveRows, PROFILES_KEY, shardsOf, type Shard } from '@/services/journal/shards';
 
+import { useCache } from './use-cache';
 import { useProfile } from './use-profile';
 import { useSession } from './use-session';
 
@@ -32,7 +31,7 @@ function useShards(type: RecordType, from: LocalDate | undefined, to: LocalDate 
   const wants = useMemo(() => shardsOf(type, profileId, span), [type, profileId, span]);
   useEffect(() => documents.watch(wants), [documents, wants]);
 
-  const allKeys = useStore(documents.cache, (cache) => cache.keys);
+  const allKeys = useCache((cache) => cache.keys);
   const keys = useMemo(() => allKeys.filter(wants), [allKeys, wants]);
   const shardsIn = ({ values }: DocumentCache) =>
     keys.map((key) => values[key] as Shard | undefined);
@@ -48,10 +47,8 @@ export function useRecords<T extends Exclude<RecordType, 'profile'>>(
   within?: T extends DatedType ? DateSpan : never,
 ): Loadable & { rows: readonly Row<T>[] } {
   const { documents, span, wants, keys, shardsIn } = useShards(type, within?.from, within?.to);
-  const shards = useStore(documents.cache, useShallow(shardsIn));
-  const failed = useStore(documents.cache, ({ unreadable }) =>
-    keys.some((key) => unreadable.includes(key)),
-  );
+  const shards = useCache(shardsIn);
+  const failed = useCache(({ unreadable }) => keys.some((key) => unreadable.includes(key)));
   const rows = useMemo(() => liveRows<T>(shards, span), [shards, span]);
   return {
     rows,
@@ -67,11 +64,8 @@ export function useFromRecords<T extends DatedType, Result>(
   { from, to }: DateSpan,
   select: (rows: Row<T>[]) => Result,
 ): Result {
-  const { documents, span, shardsIn } = useShards(type, from, to);
-  return useStore(
-    documents.cache,
-    useShallow((cache) => select(liveRows<T>(shardsIn(cache), span))),
-  );
+  const { span, shardsIn } = useShards(type, from, to);
+  return useCache((cache) => select(liveRows<T>(shardsIn(cache), span)));
 }
 
 export function useDayRecords<T extends DatedType>(
@@ -85,7 +79,7 @@ export function useDayRecords<T extends DatedType>(
 /** The months (YYYY-MM, oldest first) in which the open profile has written a type. Reads none. */
 export function useRecordMonths(type: DatedType): readonly string[] {
   const profileId = useProfile().id;
-  const keys = useStore(useSession().journal.documents.cache, (cache) => cache.keys);
+  const keys = useCache((cache) => cache.keys);
   return useMemo(
     () => keys.filter(shardsOf(type, profileId)).map((key) => key.slice(-7)),
     [keys, type, profileId],
@@ -94,10 +88,7 @@ export function useRecordMonths(type: DatedType): readonly string[] {
 
 /** The account's profiles, oldest first. */
 export function useProfiles(): readonly Profile[] {
-  const shard = useStore(
-    useSession().journal.documents.cache,
-    ({ values }) => values[PROFILES_KEY] as Shard | undefined,
-  );
+  const shard = useCache(({ values }) => values[PROFILES_KEY] as Shard | undefined);
   return useMemo(
     () => liveRows<'profile'>([shard]).sort((a, b) => a.createdAt - b.createdAt),
     [shard],

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { holdPage } from '@/services/hold-page';
 import type { Edits } from '@/services/journal';
 import { showToast } from '@/services/toasts';
 
@@ -16,6 +17,7 @@ export function useSave(): (edits: Edits, undoable?: string) => Promise<boolean>
   const write = (edits: Edits) =>
     journal
       .write(edits)
+      .finally(holdPage())
       .catch(() => showToast({ text: t('common.errors.notSaved'), failure: true }));
 
   return async (edits, undoable) => {

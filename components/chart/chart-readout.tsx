@@ -7,15 +7,16 @@ import { Row } from '@/components/layout';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { SIZE, SPACE } from '@/constants/theme';
+import { addDays } from '@/core/dates';
 import { useToday } from '@/hooks/use-today';
 import { dayText } from '@/services/format';
 
-import { readDay } from './chart-text';
-import type { TimeChartProps } from './chart-types';
+import type { DayReading } from './chart-text';
+import type { DayAction } from './chart-types';
 import { LineSwatch } from './line-swatch';
 import { OWN_LAYER } from './own-layer';
 import type { Plot } from './plot';
-import { useWordedDay, type Cursor } from './use-cursor';
+import { chosenDay, useDayReading, type Cursor } from './use-cursor';
 
 const styles = StyleSheet.create({
   readout: {
@@ -31,15 +32,50 @@ const styles = StyleSheet.create({
   value: { maxWidth: '55%', textAlign: 'right' },
 });
 
-interface Props extends Pick<TimeChartProps, 'dayAction'> {
+function LineRow({ line, logged, value, note }: DayReading['lines'][number]) {
+  return (
+    <Row>
+      <LineSwatch tone={line.hue} dash={line.dash} mark={line.mark} />
+      <Row fill wrap style={styles.name}>
+        <Text variant="note">{line.name}</Text>
+        {note !== undefined && (
+          <Text variant="small" tone="supporting">
+            {note}
+          </Text>
+        )}
+      </Row>
+      <Text
+        variant={logged ? 'strong' : 'body'}
+        tone={logged ? line.hue : 'supporting'}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
   plot: Plot;
   cursor: Cursor;
 }
 
+function DayButton({ plot, cursor, label, onPress }: Props & DayAction) {
+  const press = () => onPress(addDays(plot.span.from, chosenDay(cursor.getState(), plot)));
+  return (
+    <Tappable onPress={press} style={styles.action}>
+      <Text variant="label" tone="action">
+        {label}
+      </Text>
+      <Icon name="chevron-forward" tone="action" size={16} />
+    </Tappable>
+  );
+}
+
 /** The chosen day's values and events. With a swatch for each line, it is the legend too. */
-export function ChartReadout({ plot, cursor, dayAction }: Props) {
+export function ChartReadout({ plot, cursor, dayAction }: Props & { dayAction?: DayAction }) {
   const today = useToday();
-  const { date, lines, bands } = readDay(plot, useWordedDay(cursor, plot));
+  const { date, lines, bands } = useDayReading(cursor, plot);
   return (
     <Inset testID="chart-readout" style={styles.readout}>
       <Row>
@@ -49,34 +85,10 @@ export function ChartReadout({ plot, cursor, dayAction }: Props) {
             <Badge key={index} label={label} hue={hue} icon={icon} />
           ))}
         </Row>
-        {dayAction && (
-          <Tappable onPress={() => dayAction.onPress(date)} style={styles.action}>
-            <Text variant="label" tone="action">
-              {dayAction.label}
-            </Text>
-            <Icon name="chevron-forward" tone="action" size={16} />
-          </Tappable>
-        )}
+        {dayAction && <DayButton {...dayAction} plot={plot} cursor={cursor} />}
       </Row>
-      {lines.map(({ line, logged, value, note }, index) => (
-        <Row key={index}>
-          <LineSwatch tone={line.hue} dash={line.dash} mark={line.mark} />
-          <Row fill wrap style={styles.name}>
-            <Text variant="note">{line.name}</Text>
-            {note !== undefined && (
-              <Text variant="small" tone="supporting">
-                {note}
-              </Text>
-            )}
-          </Row>
-          <Text
-            variant={logged ? 'strong' : 'body'}
-            tone={logged ? line.hue : 'supporting'}
-            style={styles.value}
-          >
-            {value}
-          </Text>
-        </Row>
+      {lines.map((line, index) => (
+        <LineRow key={index} {...line} />
       ))}
       {plot.target && (
         <Row>

@@ -5,12 +5,12 @@ import { RADIUS } from '@/constants/theme';
 import { addDays } from '@/core/dates';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
-import { readDay, spokenDay } from './chart-text';
+import { spokenDay } from './chart-text';
 import { clamp, columnWidth, xOf, yOf, type Frame } from './geometry';
 import { OWN_LAYER } from './own-layer';
 import { pointedDay, type Plot } from './plot';
 import { useScrubInput } from './use-scrub-input';
-import { chosenDay, useChosenDay, useWordedDay, type Cursor } from './use-cursor';
+import { chosenDay, useChosenDay, useDayReading, type Cursor } from './use-cursor';
 
 const DOT = 12;
 
@@ -43,15 +43,32 @@ interface Props {
   cursor: Cursor;
 }
 
-/** The cursor, under a surface that moves it. To a screen reader it is a slider over the days. */
-export function ChartScrubber({ plot, frame, cursor }: Props) {
+export function ChartCursor({ plot, frame, cursor }: Props) {
   const styles = useStyles();
   const { hues } = useTheme();
-  const { t } = useTranslation();
   const day = useChosenDay(cursor, plot);
   const date = addDays(plot.span.from, day);
-  const wordedDay = useWordedDay(cursor, plot);
   const width = clamp(columnWidth(frame), 3, 24);
+  return (
+    <View style={[styles.cursor, { transform: [{ translateX: xOf(day, frame) }] }]}>
+      <View style={[styles.column, { width, left: -width / 2 }]} />
+      {plot.lines.map(({ values, axis, hue }, index) => {
+        const value = values.get(date);
+        if (value === undefined) return null;
+        const transform = [{ translateY: yOf(value, axis, frame) }];
+        return (
+          <View key={index} style={[styles.dot, { backgroundColor: hues[hue].ink, transform }]} />
+        );
+      })}
+    </View>
+  );
+}
+
+/** The surface that moves the cursor. To a screen reader it is a slider over the days. */
+export function ChartScrubber({ plot, frame, cursor }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const reading = useDayReading(cursor, plot);
 
   const choose = (next: number) =>
     cursor.setState(addDays(plot.span.from, clamp(next, 0, plot.days - 1)));
@@ -61,28 +78,15 @@ export function ChartScrubber({ plot, frame, cursor }: Props) {
   });
 
   return (
-    <>
-      <View style={[styles.cursor, { transform: [{ translateX: xOf(day, frame) }] }]}>
-        <View style={[styles.column, { width, left: -width / 2 }]} />
-        {plot.lines.map(({ values, axis, hue }, index) => {
-          const value = values.get(date);
-          if (value === undefined) return null;
-          const transform = [{ translateY: yOf(value, axis, frame) }];
-          return (
-            <View key={index} style={[styles.dot, { backgroundColor: hues[hue].ink, transform }]} />
-          );
-        })}
-      </View>
-      <View
-        {...input}
-        role="slider"
-        aria-label={t('insight.chart.day')}
-        aria-valuemin={1}
-        aria-valuemax={plot.days}
-        aria-valuenow={wordedDay + 1}
-        aria-valuetext={spokenDay(readDay(plot, wordedDay))}
-        style={[styles.surface, input.style]}
-      />
-    </>
+    <View
+      {...input}
+      role="slider"
+      aria-label={t('insight.chart.day')}
+      aria-valuemin={1}
+      aria-valuemax={plot.days}
+      aria-valuenow={reading.day + 1}
+      aria-valuetext={spokenDay(reading)}
+      style={[styles.surface, input.style]}
+    />
   );
 }

@@ -35,6 +35,7 @@ function describeLine(line: ChartLine, date: LocalDate) {
 }
 
 export interface DayReading {
+  day: number;
   date: LocalDate;
   lines: { line: PlottedLine; logged: boolean; value: string; note?: string }[];
   bands: PlottedBand[];
@@ -43,6 +44,7 @@ export interface DayReading {
 export function readDay(plot: Plot, day: number): DayReading {
   const date = addDays(plot.span.from, day);
   return {
+    day,
     date,
     lines: plot.lines.map((line) => {
       const { value, note } = describeLine(line, date);

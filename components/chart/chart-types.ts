@@ -37,6 +37,12 @@ export interface ChartBand extends DateSpan {
   detail?: string;
 }
 
+/** A button in the readout that acts on the chosen day. */
+export interface DayAction {
+  label: string;
+  onPress: (date: LocalDate) => void;
+}
+
 export interface TimeChartProps {
   span: DateSpan;
   lines: readonly ChartLine[];
@@ -45,8 +51,7 @@ export interface TimeChartProps {
   /** A dashed rule on the first line's axis. */
   target?: { value: number; label: string };
   bands?: readonly ChartBand[];
-  /** A button in the readout that acts on the chosen day. */
-  dayAction?: { label: string; onPress: (date: LocalDate) => void };
+  dayAction?: DayAction;
 }
 
 export interface SparklineProps {

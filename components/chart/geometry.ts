@@ -67,7 +67,8 @@ function unbroken(samples: readonly Sample[]): Sample[][] {
 }
 
 /** Keeps the ends, and the highest and lowest point of each pixel column: years look the same. */
-function thinned(run: readonly Point[]): Point[] {
+function thinned(run: Point[], frame: Frame): Point[] {
+  if (columnWidth(frame) >= 1 / 2) return run;
   return [...groupBy(run, ({ x }) => Math.round(x)).values()].flatMap((column) => {
     if (column.length <= 2) return column;
     const top = column.reduce((a, b) => (b.y < a.y ? b : a));
@@ -84,7 +85,7 @@ export function strokesOf(
   bridgeGaps: boolean,
 ): { strokes: Point[][]; lone: Point[] } {
   const runs = (bridgeGaps ? [samples] : unbroken(samples)).map((run) =>
-    thinned(pointsOf(run, axis, frame)),
+    thinned(pointsOf(run, axis, frame), frame),
   );
   return {
     strokes: runs.filter((run) => run.length > 1),

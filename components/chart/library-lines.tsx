@@ -13,21 +13,19 @@ export interface InkedLine {
 const HEADROOM = 10;
 
 /**
- * A line as the library's numbered props. Only logged days go in, each at its own `x`, with no ink
- * from the end of one stroke to the next, so nothing is ever drawn for a blank day.
+ * A line as the library's numbered props. Only logged days go in, each at its own `x`. A point
+ * without a value lifts the pen between two strokes, so nothing is ever drawn for a blank day.
  */
 function numberedProps(line: InkedLine, index: number, { height }: Frame): LineChartPropsType {
   const number = index + 1;
   const suffix = number === 1 ? '' : number;
-  let drawn = 0;
   return {
     [`data${suffix}`]: line.strokes
-      .flat()
-      .map(({ x, y }) => ({ x, value: height - y, hideDataPoint: true })),
-    [`lineSegments${suffix}`]: line.strokes.slice(0, -1).map(({ length }) => {
-      drawn += length;
-      return { startIndex: drawn - 1, endIndex: drawn, color: 'none' };
-    }),
+      .flatMap((stroke) => [
+        { x: stroke[0]?.x },
+        ...stroke.map(({ x, y }) => ({ x, value: height - y, hideDataPoint: true })),
+      ])
+      .slice(1),
     [`color${number}`]: line.color,
     [`thickness${number}`]: line.thickness,
     [`strokeDashArray${number}`]: line.dashes,
@@ -60,6 +58,7 @@ export function LibraryLines({ lines, frame }: { lines: readonly InkedLine[]; fr
       yAxisThickness={0}
       xAxisThickness={0}
       animationDuration={0}
+      interpolateMissingValues={false}
       referenceLinesOverChartContent={false}
       hideAxesAndRules
       hideDataPoints

@@ -1,5 +1,4 @@
-import { Platform, type ViewStyle } from 'react-native';
+import { browserStyle } from '@/constants/browser-style';
 
 /** For what changes while scrubbing, so that a browser does not paint the lines again with it. */
-export const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } }) as
-  ViewStyle | undefined;
+export const OWN_LAYER = browserStyle({ willChange: 'transform' });

@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/theme';
 import { BandLabels, BottomLabels, useGridInset, ValueLabels } from './chart-labels';
 import { ChartLines } from './chart-lines';
 import { ChartReadout } from './chart-readout';
-import { ChartScrubber } from './chart-scrubber';
+import { ChartCursor, ChartScrubber } from './chart-scrubber';
 import { dateTexts, spokenSummary } from './chart-text';
 import type { TimeChartProps } from './chart-types';
 import { PLOT_HEIGHT } from './geometry';
@@ -49,6 +49,7 @@ export function TimeChart({ span, lines, sharedAxis, target, bands, dayAction }:
             >
               <ChartLines plot={plot} frame={frame} />
             </View>
+            <ChartCursor plot={plot} frame={frame} cursor={cursor} />
             <ChartScrubber plot={plot} frame={frame} cursor={cursor} />
           </View>
         </Row>

@@ -72,6 +72,12 @@ export function toggleEmotion(day: MetricDay, emotion: string): Edit[] {
   });
 }
 
+/** The entries as they are after some edits. */
+export const withEdits = (entries: readonly EntryDraft[], edits: readonly Edit[]): EntryDraft[] => [
+  ...entries.filter(({ id }) => !edits.some(({ row }) => row.id === id)),
+  ...edits.flatMap(({ row }) => (row.deleted ? [] : (row as typeof row & EntryDraft))),
+];
+
 /** The edits that take a day back to how it was before `edits`. */
 export const reversalOf = ({ entries }: MetricDay, edits: readonly Edit[]): Edit[] =>
   edits.map(({ row }) => {

@@ -70,21 +70,14 @@ function discoveries(tests: readonly Test[], falseDiscoveryRate: number): Test[]
   return sorted.slice(0, passes.lastIndexOf(true) + 1);
 }
 
-/** A finding that the plain averages contradict would only mislead, so it is withheld. */
-function withEvidence({ a, b, lagDays, strength, days }: Test): Pattern[] {
-  const evidence = evidenceOf(pairedDays(a.values, b.values, lagDays));
-  if (!evidence || (evidence.higher.mean - evidence.lower.mean) * strength <= 0) return [];
-  return [{ a: a.key, b: b.key, lagDays, strength, days, evidence }];
-}
-
 /**
  * The day-to-day links among some series, on the same day and a day apart, strongest first.
- * Sick and unfinished days must already be left out.
+ * Sick and unfinished days must already be left out. A link's evidence is gathered when it is asked for.
  */
-export function findPatterns(
+export function* patternsIn(
   series: Record<string, DailySeries>,
   falseDiscoveryRate: number,
-): Pattern[] {
+): Generator<Pattern> {
   const candidates = Object.entries(series).flatMap(([key, values]): Candidate[] => {
     const surprises = values.size >= MIN_PAIRED_DAYS && surprisesOf(values);
     return surprises ? [{ key, values, ...surprises }] : [];
@@ -94,7 +87,18 @@ export function findPatterns(
       .slice(index + 1)
       .flatMap((b) => [...testPair(a, b, 0), ...testPair(a, b, 1), ...testPair(b, a, 1)]),
   );
-  return discoveries(tests, falseDiscoveryRate)
-    .flatMap(withEvidence)
-    .sort((x, y) => Math.abs(y.strength) - Math.abs(x.strength));
+  const found = discoveries(tests, falseDiscoveryRate).sort(
+    (x, y) => Math.abs(y.strength) - Math.abs(x.strength),
+  );
+  for (const { a, b, lagDays, strength, days } of found) {
+    const evidence = evidenceOf(pairedDays(a.values, b.values, lagDays));
+    // A finding that the plain averages contradict would only mislead, so it is withheld.
+    if (evidence && (evidence.higher.mean - evidence.lower.mean) * strength > 0)
+      yield { a: a.key, b: b.key, lagDays, strength, days, evidence };
+  }
 }
+
+export const findPatterns = (
+  series: Record<string, DailySeries>,
+  falseDiscoveryRate: number,
+): Pattern[] => [...patternsIn(series, falseDiscoveryRate)];

@@ -7,6 +7,7 @@ import {
   JOURNAL_DISCOVERY_RATE,
   MIN_PAIRED_DAYS,
   OVERLAY_DISCOVERY_RATE,
+  patternsIn,
   type Pattern,
 } from './find-patterns';
 import { variesEnough } from './surprises';
@@ -44,11 +45,10 @@ export function readPairs(series: Record<string, DailySeries>): PairReading[] {
  * of its two series, when it is asked for, so that opening it shows the same reading.
  */
 export function* strongestPatterns(series: Record<string, DailySeries>): Generator<Pattern> {
-  for (const [strongest] of groupBy(
-    findPatterns(series, JOURNAL_DISCOVERY_RATE),
-    pairKey,
-  ).values()) {
-    if (!strongest) continue;
+  const seen = new Set<string>();
+  for (const strongest of patternsIn(series, JOURNAL_DISCOVERY_RATE)) {
+    if (seen.has(pairKey(strongest))) continue;
+    seen.add(pairKey(strongest));
     const { a, b, lagDays } = strongest;
     const overlay = Object.entries(series).filter(([key]) => key === a || key === b);
     const confirmed = findPatterns(Object.fromEntries(overlay), OVERLAY_DISCOVERY_RATE);

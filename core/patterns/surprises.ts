@@ -1,4 +1,3 @@
-import { groupBy } from '@/core/collections';
 import { dayNumber, type DailySeries } from '@/core/dates';
 
 const MIN_UNUSUAL_VALUES = 5;
@@ -12,25 +11,34 @@ export interface Surprises {
   slots: Float64Array;
 }
 
-/** Whether five values differ from the commonest one. */
-export function variesEnough(series: DailySeries): boolean {
-  const ties = [...groupBy(series.values(), (value) => value).values()];
-  const commonest = ties.reduce((most, tie) => Math.max(most, tie.length), 0);
-  return series.size - commonest >= MIN_UNUSUAL_VALUES;
+/** On how many days each value was logged. */
+function tally(series: DailySeries): Map<number, number> {
+  const days = new Map<number, number>();
+  series.forEach((value) => days.set(value, (days.get(value) ?? 0) + 1));
+  return days;
 }
 
-function ranked(series: DailySeries): Surprises {
-  const days = [...series].map(([date, value]) => ({ day: dayNumber(date), value }));
-  const firstDay = days.reduce((first, { day }) => Math.min(first, day), Infinity);
-  const lastDay = days.reduce((last, { day }) => Math.max(last, day), -Infinity);
-  const slots = new Float64Array(lastDay - firstDay + 1).fill(NaN);
+/** Whether five values differ from the commonest one. */
+export const variesEnough = (series: DailySeries): boolean =>
+  series.size - Math.max(0, ...tally(series).values()) >= MIN_UNUSUAL_VALUES;
 
-  days.sort((a, b) => a.value - b.value);
+/** Equal values share the middle of their ranks. */
+function ranked(series: DailySeries): Surprises {
+  const ties = tally(series);
+  const ranks = new Map<number, number>();
   let below = 0;
-  for (const tie of groupBy(days, ({ value }) => value).values()) {
-    for (const { day } of tie) slots[day - firstDay] = below + (tie.length + 1) / 2;
-    below += tie.length;
+  for (const value of Float64Array.from(ties.keys()).sort()) {
+    const tied = ties.get(value) ?? 0;
+    ranks.set(value, below + (tied + 1) / 2);
+    below += tied;
   }
+
+  const days = Array.from(series.keys(), dayNumber);
+  const firstDay = Math.min(...days);
+  const slots = new Float64Array(Math.max(...days) - firstDay + 1).fill(NaN);
+  [...series.values()].forEach((value, index) => {
+    slots[(days[index] ?? firstDay) - firstDay] = ranks.get(value) ?? NaN;
+  });
   return { firstDay, slots };
 }
 

@@ -28,17 +28,19 @@ export function seriesWithin(
 
 /** For each logged day, the mean of what was logged on it and the days before. Gaps stay gaps. */
 export function movingAverage(series: DailySeries, days = AVERAGE_DAYS): DailySeries {
-  const logged = [...series]
-    .map(([date, value]) => ({ date, value, day: dayNumber(date) }))
-    .sort((a, b) => a.day - b.day);
-  return new Map(
-    logged.map(({ date, value, day }, index) => {
-      const recent = logged
-        .slice(Math.max(0, index + 1 - days), index + 1)
-        .filter((earlier) => earlier.day > day - days);
-      return [date, meanOf(recent.map((earlier) => earlier.value)) ?? value];
-    }),
-  );
+  const averages = new Map<LocalDate, number>();
+  const recent = { days: [] as number[], values: [] as number[] };
+  for (const date of [...series.keys()].sort()) {
+    const day = dayNumber(date);
+    while ((recent.days[0] ?? day) <= day - days) {
+      recent.days.shift();
+      recent.values.shift();
+    }
+    recent.days.push(day);
+    recent.values.push(series.get(date) ?? NaN);
+    averages.set(date, meanOf(recent.values) ?? NaN);
+  }
+  return averages;
 }
 
 /** Every value moved so many days later. */

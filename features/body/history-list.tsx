@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/layout';
@@ -119,9 +119,10 @@ function ReadingRow({
 export function HistoryList({ header, ...props }: Props & { header: ReactElement }) {
   const styles = useHistoryStyles();
   const { readings, days } = props.history;
+  const items = useMemo(() => itemsOf(readings), [readings]);
   return (
     <LongList
-      data={itemsOf(readings)}
+      data={items}
       keyExtractor={(item) => (typeof item === 'number' ? `${readings[item]?.id}` : item.month)}
       getItemType={(item) => typeof item}
       renderItem={({ item }) =>

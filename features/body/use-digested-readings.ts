@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { digestOf, GLANCE, type Digest, type Reading } from '@/core/body';
 import { addDays, daysBetween, monthOf } from '@/core/dates';
 import { useProfile } from '@/hooks/use-profile';
 import { allLoaded, useRecordMonths, useRecords } from '@/hooks/use-records';
 import { useSession } from '@/hooks/use-session';
+import { useSettled } from '@/hooks/use-settled';
 import { useToday } from '@/hooks/use-today';
 
 import { ALL_TIME, useExcludedDays } from './use-body-history';
@@ -20,15 +21,6 @@ function settlesWeightTrend(readings: readonly Reading[]): boolean {
   return Boolean(first && last && daysBetween(first, last) >= SETTLING_DAYS);
 }
 
-function useHasOpened(): boolean {
-  const [opened, setOpened] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setOpened(true), READ_PAST_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return opened;
-}
-
 /**
  * The recent months' readings and a digest of all before them. The screen opens with the digest
  * that this device kept last time, so years of readings cost it nothing; they are read just after.
@@ -37,7 +29,7 @@ export function useDigestedReadings() {
   const { journal } = useSession();
   const profileId = useProfile().id;
   const excluded = useExcludedDays();
-  const opened = useHasOpened();
+  const opened = useSettled(true, READ_PAST_AFTER_MS);
   const firstRecentMonth = monthOf(addDays(useToday(), -GLANCE.days));
   const before = `${firstRecentMonth}-01`;
   const hasPast = useRecordMonths('measurement').some((month) => month < firstRecentMonth);
@@ -47,12 +39,16 @@ export function useDigestedReadings() {
   const recent = useRecords('measurement', { ...ALL_TIME, from });
   const pastCanWait = hasPast && (kept !== undefined || settlesWeightTrend(recent.rows));
 
-  const due = opened || (!pastCanWait && recent.status === 'ready');
+  const due = opened ?? (!kept && recent.status === 'ready');
   const { rows: pastRows, ...past } = useRecords('measurement', {
     ...ALL_TIME,
     to: due ? addDays(before, -1) : ALL_TIME.from,
   });
-  const fresh = due && past.status === 'ready' ? digestOf(pastRows, before, excluded) : undefined;
+  const pastIsRead = due && past.status === 'ready';
+  const fresh = useMemo(
+    () => (pastIsRead ? digestOf(pastRows, before, excluded) : undefined),
+    [pastIsRead, pastRows, before, excluded],
+  );
 
   useEffect(() => {
     // If it cannot be kept, the next opening makes it again.

@@ -28,13 +28,14 @@ function useNote(series: Series, period: Period): string {
 }
 
 function SeriesRow({ series, period, onOpen }: Props & { series: Series }) {
+  const note = useNote(series, period);
   const { span } = period;
   const values = comparedValues(series, period);
   const crowded = daysBetween(span.from, span.to) > RANGE_DAYS['4w'];
   return (
     <ListRow
       title={series.name}
-      note={useNote(series, period)}
+      note={note}
       icon={series.icon}
       hue={series.hue}
       trailing={

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -110,7 +110,10 @@ export function ChartCard({ read, ...props }: Props & { read: ReturnType<UseSeri
   const { t } = useTranslation();
   const { view, period, chosen, onChange } = props;
   const [choosing, setChoosing] = useState(false);
-  const logged = read.series.filter((series) => isLoggedIn(series, period.span));
+  const logged = useMemo(
+    () => read.series.filter((series) => isLoggedIn(series, period.span)),
+    [read.series, period.span],
+  );
   const choose = (seriesIds: readonly string[]) => onChange({ seriesIds });
   const hasChoice = chosen.some(({ id }) => view.seriesIds.includes(id));
 

@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 
 import { AiInsightCard } from '@/features/companion';
+import { useSettled } from '@/hooks/use-settled';
 
 import { AllSeriesCard } from './all-series-card';
 import { ChartCard } from './chart-card';
@@ -11,7 +12,6 @@ import { ReadingsCard } from './readings-card';
 import { SavedSheet } from './saved-sheet';
 import { useInsightData } from './use-insight-data';
 import { useInsightView, type ChangeView } from './use-insight-view';
-import { useSettled } from './use-settled';
 import { WeeklyCard } from './weekly-card';
 import { WorthALookCard } from './worth-a-look-card';
 

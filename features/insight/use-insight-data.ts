@@ -4,12 +4,12 @@ import { addDays, isWithin, spanEnding, type DateSpan, type LocalDate } from '@/
 import { sickDays } from '@/core/events';
 import { AVERAGE_DAYS, lastTwoWeeks, RANGE_DAYS, rangeSpan, type Range } from '@/core/trends';
 import { useRecords } from '@/hooks/use-records';
+import { useSettled } from '@/hooks/use-settled';
 import { useToday } from '@/hooks/use-today';
 
 import type { Period } from './period';
 import { useAllSeries } from './use-all-series';
 import type { InsightView } from './use-insight-view';
-import { useSettled } from './use-settled';
 
 function usePeriod(range: Range, end: LocalDate, includeSickDays: boolean): Period {
   const today = useToday();

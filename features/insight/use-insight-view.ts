@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { LocalDate } from '@/core/dates';
 import { MAX_COMPARED, rangeSpan, type Range } from '@/core/trends';
@@ -73,12 +74,13 @@ export function useInsightView(): [InsightView, ChangeView] {
     range: remembered.range ?? firstRange,
   };
 
-  const change: ChangeView = (changed) => {
+  // It keeps its identity, or every card that can change the view would be drawn again with it.
+  const change = useLatestCallback<ChangeView>((changed) => {
     const { seriesIds, range, averaged, ...rest } = { ...remembered, ...passing, ...changed };
     setPassing(changed.seriesIds ? { ...rest, shiftedId: null } : rest);
     if (Object.keys(changed).some((key) => key in FIRST_VISIT))
       remember({ seriesIds, range, averaged });
-  };
+  });
   useLinkedSeries(change);
   return [view, change];
 }

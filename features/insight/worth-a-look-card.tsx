@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '@/components/card';
@@ -7,13 +7,13 @@ import { Heading, Text } from '@/components/text';
 import { Spinner, WhenLoaded } from '@/components/when-loaded';
 import { MIN_PAIRED_DAYS, strongestPatterns } from '@/core/patterns';
 import type { Series, UseSeries } from '@/hooks/series';
+import { useSettled } from '@/hooks/use-settled';
 import { spanText } from '@/services/format';
 
 import { comparedById, type Period } from './period';
 import { ReadingRow } from './reading-row';
 import { readingOf, type Reading } from './reading-text';
 import type { ChangeView } from './use-insight-view';
-import { useSettled } from './use-settled';
 
 const MAX_SUGGESTIONS = 3;
 
@@ -40,7 +40,7 @@ interface Year {
 
 function Findings({ year: { period, read }, onOpen }: { year: Year; onOpen: ChangeView }) {
   const { t } = useTranslation();
-  const { readings, enoughDays } = scan(read.series, period);
+  const { readings, enoughDays } = useMemo(() => scan(read.series, period), [read.series, period]);
   const end = period.span.to < period.today ? period.span.to : null;
 
   if (readings.length === 0) {

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
@@ -12,6 +12,8 @@ import { guardScreen } from '@/features/crash';
 import { themedStyles } from '@/hooks/use-theme';
 import { tick } from '@/services/haptics';
 
+import { TabScene } from './tab-scene';
+
 const TABS = [
   { route: 'index', label: 'today', icon: 'sunny' },
   { route: 'insight', label: 'insight', icon: 'analytics' },
@@ -20,7 +22,8 @@ const TABS = [
   { route: 'more', label: 'more', icon: 'grid' },
 ] as const;
 
-const PREPARE_INSIGHT_AFTER_MS = 1500;
+const PREPARED_TABS = ['insight', 'body'];
+const PREPARE_AFTER_MS = 1500;
 
 const useStyles = themedStyles((theme) => ({
   bar: {
@@ -52,13 +55,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
 
   useEffect(() => {
-    // In a browser, React draws the hidden chart in idle moments, so that a tap only reveals it.
-    if (Platform.OS !== 'web') return;
     const timer = setTimeout(() => {
       const { routes, index } = navigation.getState();
       // Under a form it would disturb the browser's history while Back is being held.
-      if (navigation.isFocused() && routes[index]?.name === 'index') navigation.preload('insight');
-    }, PREPARE_INSIGHT_AFTER_MS);
+      if (!navigation.isFocused() || routes[index]?.name !== 'index') return;
+      for (const tab of PREPARED_TABS) navigation.preload(tab);
+    }, PREPARE_AFTER_MS);
     return () => clearTimeout(timer);
   }, [navigation]);
 
@@ -89,9 +91,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function TabsLayout() {
   return (
     <Tabs
-      screenLayout={guardScreen}
+      screenLayout={(screen) => <TabScene>{guardScreen(screen)}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 
 import type { LocalDate } from '@/core/dates';
 import {
   addValue,
   reversalOf,
   setValue,
+  withEdits,
   type EntryDraft,
   type MetricDay,
   type MetricDef,
@@ -29,48 +30,68 @@ interface Step {
   reversal: Edit[];
 }
 
+interface Addition {
+  id: string;
+  now: number;
+  date: LocalDate;
+  value: number;
+}
+
 function useDayEditor(
   metric: MetricDef,
   date: LocalDate,
-  hasSynced: boolean,
+  onAdding: (addition: Addition) => void,
   onSaved: (step: Step) => void,
 ): DayEditor {
   const save = useSave();
   const { now, newId } = useServices();
 
-  const commit = async (change: Change, needsEntries: boolean) => {
+  const apply = async (change: Change) => {
     tick();
     const reversal: Edit[] = [];
-    const editsFrom = (rows: readonly EntryDraft[]) => {
+    const saved = await save(async (read) => {
+      // Entries are read from storage, which is ahead of the screen when taps come quickly.
+      const rows = await read('entry', metric.profileId, { from: date, to: date });
       const day = { metric, date, entries: rows.filter(({ metricId }) => metricId === metric.id) };
       const edits = change(day);
       reversal.push(...reversalOf(day, edits));
       return edits;
-    };
-    // Entries are read from storage, which is ahead of the screen when taps come quickly.
-    const saved = await save(
-      needsEntries
-        ? (read) => read('entry', metric.profileId, { from: date, to: date }).then(editsFrom)
-        : editsFrom([]),
-    );
+    });
     if (saved && reversal.length > 0) onSaved({ date, reversal });
     return saved;
   };
   return {
-    apply: (change) => commit(change, true),
-    set: (value) => commit((day) => setValue(day, value), true),
-    // An addition depends on other rows only to carry a synced total over, and is quicker without.
-    add: (value) => commit((day) => addValue(day, value, { id: newId(), now: now() }), hasSynced),
+    apply,
+    set: (value) => apply((day) => setValue(day, value)),
+    add(value) {
+      const addition = { id: newId(), now: now(), date, value };
+      const saving = apply((day) => addValue(day, value, addition));
+      startTransition(async () => {
+        onAdding(addition);
+        await saving;
+      });
+      return saving;
+    },
   };
+}
+
+/** Additions come in quick runs, so each shows at once. It goes again if it cannot be saved. */
+function useEntries(metric: MetricDef, date: LocalDate) {
+  return useOptimistic<readonly EntryDraft[], Addition>(
+    useDayRecords('entry', date, ({ metricId }) => metricId === metric.id),
+    (entries, addition) =>
+      addition.date !== date || entries.some(({ id }) => id === addition.id)
+        ? entries
+        : withEdits(entries, addValue({ metric, date, entries }, addition.value, addition)),
+  );
 }
 
 /** One metric's day and the ways to change it. `undo` is there while there is a step to take back. */
 export function useMetricDay(metric: MetricDef, date: LocalDate) {
   const save = useSave();
-  const entries = useDayRecords('entry', date, ({ metricId }) => metricId === metric.id);
+  const [entries, showAddition] = useEntries(metric, date);
   const [steps, setSteps] = useState<readonly Step[]>([]);
-  const hasSynced = entries.some(({ source }) => source !== 'manual');
-  const editor = useDayEditor(metric, date, hasSynced, (step) =>
+  const editor = useDayEditor(metric, date, showAddition, (step) =>
     setSteps((earlier) => [...earlier, step]),
   );
 
