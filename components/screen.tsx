@@ -57,7 +57,8 @@ export function Screen({ title, tab, actions, backdrop, fixed, scrollRef, childr
         <Heading
           level={1}
           variant={tab ? 'page' : 'title'}
-          numberOfLines={2}
+          numberOfLines={title.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.4}
         >
           {title}

@@ -28,6 +28,26 @@ test('an edit survives its tab being closed at once, and is sent from the next',
   await expect.poll(() => user.stored('entry')).toMatchObject([{ value: 4 }]);
 });
 
+test('an addition that is shown before storage has answered survives its tab, once', async ({
+  page,
+  context,
+  user,
+}) => {
+  await openAs(page, user, DAY);
+  await expectValue(page, 'Water', 'Not logged');
+  await page.evaluate(() => void (navigator.locks.request = () => new Promise(() => {})));
+  await addWater(page);
+  await expectValue(page, 'Water', '250 ml');
+  await page.close();
+
+  for (const next of [await context.newPage(), await context.newPage()]) {
+    await next.goto(DAY);
+    await expectValue(next, 'Water', '250 ml');
+    expect(await next.evaluate(() => JSON.stringify(localStorage))).not.toContain('entry');
+  }
+  await expect.poll(() => user.stored('entry')).toMatchObject([{ value: 250 }]);
+});
+
 test('two tabs that log at the same time lose and double nothing', async ({
   page,
   context,

@@ -4,6 +4,7 @@ import { loggedDays, loggedEvent } from '@/dev/testing/records';
 
 import { countChanges, cursorOf, dragFinger, drawnLines, expectLegibleChart } from './chart-steps';
 import { expect, expectAccessible, goOffline, openAs, test, today } from './fixtures';
+import { choose, expectValue, metricCard } from './today-steps';
 
 const TODAY = '2026-06-28';
 const ago = (days) => addDays(TODAY, -days);
@@ -278,4 +279,20 @@ test('a history that ended years ago is one tap away', async ({ page, user }) =>
   await expectAccessible(page);
   await button(page, /^2019$/).click();
   await expect(page.getByRole('img', { name: /to 31 Dec 2019. Pain: 42 days/ })).toBeVisible();
+});
+
+test('a chart prepared in the background is out of the keyboard’s reach, and opens up to date', async ({
+  page,
+  user,
+}) => {
+  await user.seed(loggedDays(user.profileId, 'mood', today(), [2, 3, null]));
+  await openAs(page, user);
+  const cursor = page.locator('[aria-label="Day on the chart"]');
+  await cursor.focus();
+  await expect(cursor).not.toBeFocused();
+
+  await choose(metricCard(page, 'Mood'), '5 of 5');
+  await expectValue(page, 'Mood', '5 of 5');
+  await page.getByRole('tab', { name: 'Insight' }).click();
+  expect(await cursor.getAttribute('aria-valuetext')).toContain('Mood: 5');
 });

@@ -1,5 +1,6 @@
 import type { HueName, IconName } from '@/constants/theme';
-import type { DailySeries, DateSpan } from '@/core/dates';
+import type { DailySeries, DateSpan, LocalDate } from '@/core/dates';
+import type { Source } from '@/core/schemas';
 
 import type { Loadable } from './use-records';
 
@@ -25,6 +26,8 @@ export interface Series {
   formatTick?: (value: number) => string;
   /** In the unit that `format` shows, oldest first, sick days included. */
   values: DailySeries;
+  /** The records behind it that a provider sent, and must be credited for. */
+  provided?: readonly { date: LocalDate; source: Source }[];
 }
 
 /**

@@ -1,16 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { showToast } from '@/services/toasts';
-
 import { useProfile } from './use-profile';
+import { sayNotSaved } from './use-save';
 import { useSession } from './use-session';
 
 /** State that this device remembers for the open profile, shared by name. It is not synced. */
 export function usePreference<T>(name: string, initial: T): [T, (value: T) => void] {
   const { journal } = useSession();
-  const { t } = useTranslation();
   const profileId = useProfile().id;
   const saved = useStore(
     journal.documents.cache,
@@ -22,10 +19,9 @@ export function usePreference<T>(name: string, initial: T): [T, (value: T) => vo
   const remember = (value: T) => {
     const change = { value };
     setUnsaved(change);
-    journal.setPreference(profileId, name, value).then(
-      () => setUnsaved((latest) => (latest === change ? null : latest)),
-      () => showToast({ text: t('common.errors.notSaved'), failure: true }),
-    );
+    journal
+      .setPreference(profileId, name, value)
+      .then(() => setUnsaved((latest) => (latest === change ? null : latest)), sayNotSaved);
   };
   return [unsaved ? unsaved.value : saved === undefined ? initial : saved, remember];
 }

@@ -28,14 +28,19 @@ export function setValue(day: MetricDay, value: number): Edit[] {
   return [...clearValue(day).filter(({ row }) => row.id !== entry.id), put('entry', entry)];
 }
 
-/** Adds a row of its own, so that additions from two devices both count. */
-export function addValue(
-  day: MetricDay,
-  value: number,
-  { id, now }: { id: string; now: number },
-): Edit[] {
+interface Fresh {
+  id: string;
+  now: number;
+}
+
+/** An addition is a row of its own, so that those from two devices both count. */
+export function additionTo(day: MetricDay, value: number, { id, now }: Fresh): EntryDraft {
   const sortKey = Math.max(now, ...manualValues(day).map((entry) => entry.sortKey + 1));
-  const addition = put('entry', { ...manualEntry(day, value), id, sortKey });
+  return { ...manualEntry(day, value), id, sortKey };
+}
+
+export function addValue(day: MetricDay, value: number, fresh: Fresh): Edit[] {
+  const addition = put('entry', additionTo(day, value, fresh));
   const shown = dayValue(day.metric, day.entries);
   // A manual row hides a synced total, so that total is carried over and the number only goes up.
   const carried = shown && shown.source !== 'manual' && day.metric.aggregation === 'sum';
@@ -71,12 +76,6 @@ export function toggleEmotion(day: MetricDay, emotion: string): Edit[] {
     return empty ? remove('entry', entry) : put('entry', { ...entry, emotions });
   });
 }
-
-/** The entries as they are after some edits. */
-export const withEdits = (entries: readonly EntryDraft[], edits: readonly Edit[]): EntryDraft[] => [
-  ...entries.filter(({ id }) => !edits.some(({ row }) => row.id === id)),
-  ...edits.flatMap(({ row }) => (row.deleted ? [] : (row as typeof row & EntryDraft))),
-];
 
 /** The edits that take a day back to how it was before `edits`. */
 export const reversalOf = ({ entries }: MetricDay, edits: readonly Edit[]): Edit[] =>

@@ -9,6 +9,7 @@ import type { Series } from '@/hooks/series';
 
 import { dayValueText } from './insight-lines';
 import { comparedValues, isLoggedIn, type Period } from './period';
+import { SeriesCredit } from './series-credit';
 import type { ChangeView } from './use-insight-view';
 import { weeklySummary } from './weekly-summary';
 
@@ -62,6 +63,7 @@ export function AllSeriesCard({ series, period, onOpen }: Props & { series: read
       {logged.map((one) => (
         <SeriesRow key={one.id} series={one} period={period} onOpen={onOpen} />
       ))}
+      <SeriesCredit series={logged} span={period.span} />
     </Card>
   );
 }

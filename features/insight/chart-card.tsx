@@ -20,6 +20,7 @@ import { bandOf, linesOf, type LineOptions } from './insight-lines';
 import { isLoggedIn, type Period } from './period';
 import { PeriodButton } from './period-button';
 import { SeriesChips } from './series-chips';
+import { SeriesCredit } from './series-credit';
 import { SeriesSheet } from './series-sheet';
 import type { ChangeView, InsightView } from './use-insight-view';
 
@@ -102,6 +103,7 @@ function Overlay({ view, period, chosen, onChange }: Props) {
           />
         )}
       </Row>
+      <SeriesCredit series={chosen} span={period.span} />
     </>
   );
 }

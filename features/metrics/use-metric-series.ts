@@ -6,6 +6,7 @@ import {
   type EntryDraft,
   type MetricDef,
 } from '@/core/metrics';
+import { isProviderSource } from '@/core/records';
 import type { UnitSystem } from '@/core/schemas';
 import type { Series, UseSeries } from '@/hooks/series';
 import { useProfile } from '@/hooks/use-profile';
@@ -28,6 +29,7 @@ function seriesOf(metric: MetricDef, entries: readonly EntryDraft[], system: Uni
     unfinishedToday: metric.aggregation === 'sum',
     format: (value) => metricValueText(metric, value * size, system),
     values: size === 1 ? stored : new Map([...stored].map(([date, value]) => [date, value / size])),
+    provided: entries.filter(({ source }) => isProviderSource(source)),
   };
 }
 

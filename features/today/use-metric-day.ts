@@ -2,18 +2,19 @@ import { startTransition, useOptimistic, useState } from 'react';
 
 import type { LocalDate } from '@/core/dates';
 import {
+  additionTo,
   addValue,
   reversalOf,
   setValue,
-  withEdits,
   type EntryDraft,
   type MetricDay,
   type MetricDef,
 } from '@/core/metrics';
-import type { Edit } from '@/core/records';
+import { put, remove, type Edit } from '@/core/records';
 import { useDayRecords } from '@/hooks/use-records';
-import { useSave } from '@/hooks/use-save';
+import { sayNotSaved, useSave } from '@/hooks/use-save';
 import { useServices } from '@/hooks/use-services';
+import { useSession } from '@/hooks/use-session';
 import { tick } from '@/services/haptics';
 
 type Change = (day: MetricDay) => Edit[];
@@ -30,20 +31,14 @@ interface Step {
   reversal: Edit[];
 }
 
-interface Addition {
-  id: string;
-  now: number;
-  date: LocalDate;
-  value: number;
-}
-
 function useDayEditor(
   metric: MetricDef,
   date: LocalDate,
-  onAdding: (addition: Addition) => void,
+  showEarly: ((addition: EntryDraft) => void) | null,
   onSaved: (step: Step) => void,
 ): DayEditor {
   const save = useSave();
+  const { journal } = useSession();
   const { now, newId } = useServices();
 
   const apply = async (change: Change) => {
@@ -60,38 +55,45 @@ function useDayEditor(
     if (saved && reversal.length > 0) onSaved({ date, reversal });
     return saved;
   };
+
+  // Additions come in quick runs, so each shows at once. It goes again if it cannot be saved.
+  const addAtOnce = (addition: EntryDraft) => {
+    tick();
+    const saving = journal.add(put('entry', addition)).then(() => {
+      onSaved({ date, reversal: [remove('entry', addition)] });
+      return true;
+    }, sayNotSaved);
+    startTransition(async () => {
+      showEarly?.(addition);
+      await saving;
+    });
+    return saving.then(Boolean);
+  };
+
   return {
     apply,
     set: (value) => apply((day) => setValue(day, value)),
     add(value) {
-      const addition = { id: newId(), now: now(), date, value };
-      const saving = apply((day) => addValue(day, value, addition));
-      startTransition(async () => {
-        onAdding(addition);
-        await saving;
-      });
-      return saving;
+      const fresh = { id: newId(), now: now() };
+      return showEarly
+        ? addAtOnce(additionTo({ metric, date, entries: [] }, value, fresh))
+        : apply((day) => addValue(day, value, fresh));
     },
   };
 }
 
-/** Additions come in quick runs, so each shows at once. It goes again if it cannot be saved. */
-function useEntries(metric: MetricDef, date: LocalDate) {
-  return useOptimistic<readonly EntryDraft[], Addition>(
-    useDayRecords('entry', date, ({ metricId }) => metricId === metric.id),
-    (entries, addition) =>
-      addition.date !== date || entries.some(({ id }) => id === addition.id)
-        ? entries
-        : withEdits(entries, addValue({ metric, date, entries }, addition.value, addition)),
-  );
-}
+const withAddition = (entries: readonly EntryDraft[], addition: EntryDraft) =>
+  entries.some(({ id }) => id === addition.id) ? entries : [...entries, addition];
 
 /** One metric's day and the ways to change it. `undo` is there while there is a step to take back. */
 export function useMetricDay(metric: MetricDef, date: LocalDate) {
   const save = useSave();
-  const [entries, showAddition] = useEntries(metric, date);
+  const stored = useDayRecords('entry', date, ({ metricId }) => metricId === metric.id);
+  const [shown, showEarly] = useOptimistic<readonly EntryDraft[], EntryDraft>(stored, withAddition);
   const [steps, setSteps] = useState<readonly Step[]>([]);
-  const editor = useDayEditor(metric, date, showAddition, (step) =>
+  // A synced total is carried into the first addition, which therefore needs the stored entries.
+  const hasSynced = stored.some(({ source }) => source !== 'manual');
+  const editor = useDayEditor(metric, date, hasSynced ? null : showEarly, (step) =>
     setSteps((earlier) => [...earlier, step]),
   );
 
@@ -101,6 +103,6 @@ export function useMetricDay(metric: MetricDef, date: LocalDate) {
     (async () => {
       if (await save(last.reversal)) setSteps((all) => all.filter((step) => step !== last));
     });
-  const day: MetricDay = { metric, date, entries };
+  const day: MetricDay = { metric, date, entries: shown.filter((entry) => entry.date === date) };
   return { day, editor, undo };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isProviderSource } from '@/core/records';
 import { trainingSeries } from '@/core/training';
 import type { Series, UseSeries } from '@/hooks/series';
 import { useProfile } from '@/hooks/use-profile';
@@ -15,10 +16,12 @@ export const useTrainingSeries: UseSeries = (span) => {
   const units = useProfile().unitSystem;
   const { rows, status, retry } = useRecords('workout', span);
   const { minutes, distanceM } = trainingSeries(rows);
+  const provided = rows.filter(({ source }) => isProviderSource(source));
 
   const series: Series[] = [
     {
       ...TRAINING,
+      provided,
       id: 'training:minutes',
       name: t('workouts.series.minutes'),
       hue: 'action',
@@ -29,6 +32,7 @@ export const useTrainingSeries: UseSeries = (span) => {
     },
     {
       ...TRAINING,
+      provided,
       id: 'training:distance',
       name: t('workouts.series.distance'),
       hue: 'cocoa',

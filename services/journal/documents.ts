@@ -192,6 +192,7 @@ export function createDocuments(storage: KeyValueStorage, peers: Peers) {
 
     /** Lets the writes under way finish and refuses later ones. */
     async close({ erase }: { erase: boolean }): Promise<void> {
+      if (erase) peers.notes.all().forEach(peers.notes.drop);
       const last = inTurn(async () => (erase ? storage.clear() : undefined));
       closed = true;
       await last.finally(leavePeers);

@@ -1,10 +1,10 @@
 import { addDays, localDateOf, type DateSpan } from '@/core/dates';
-import { remove, type Edit, type RecordType, type Row } from '@/core/records';
+import { remove, type Change, type Edit, type RecordType, type Row } from '@/core/records';
 import { stamped } from '@/core/sync';
 import { pause } from '@/services/pause';
 
 import { createDocuments } from './documents';
-import { asMeta, asPreferences, META_KEY, PREFERENCES_KEY, STORE_FORMAT } from './meta';
+import { asMeta, asPreferences, META_KEY, PREFERENCES_KEY, STORE_FORMAT, type Meta } from './meta';
 import type { Peers } from './peers';
 import { transactRows, type RowTransaction } from './row-transaction';
 import { liveRows, parseShardKey, shardKeyOf, shardsOf, shardsSince } from './shards';
@@ -55,6 +55,25 @@ export async function openJournal({ storage, peers, now, newId }: JournalWorld) 
     throw error;
   }
 
+  const newStamp = ({ clockOffset }: Meta) => ({
+    updatedAt: Math.round(now() + clockOffset),
+    mutationId: newId(),
+  });
+
+  const insert = (change: Change) =>
+    transactRows(documents, [shardKeyOf(change)], (rows) => {
+      if (!rows.find(change) && !rows.isOfDeletedProfile(change))
+        rows.set(change, { row: change.row, dirty: true });
+    });
+
+  // Finishes what a closed tab began. What cannot be saved now waits for the next launch.
+  for (const change of peers.notes.all()) {
+    await insert(change).then(
+      () => peers.notes.drop(change),
+      () => undefined,
+    );
+  }
+
   const read: ReadRecords = (...query) =>
     transactRows(documents, [], (rows) => reader(rows)(...query));
 
@@ -71,10 +90,7 @@ export async function openJournal({ storage, peers, now, newId }: JournalWorld) 
         async (rows) => {
           const list = typeof edits === 'function' ? await edits(reader(rows)) : edits;
           await rows.open(list.map(shardKeyOf));
-          const stamp = {
-            updatedAt: Math.round(now() + rows.meta().clockOffset),
-            mutationId: newId(),
-          };
+          const stamp = newStamp(rows.meta());
           const undo: Edit[] = [];
           for (const [index, edit] of list.entries()) {
             if (index % EDITS_BETWEEN_PAUSES === EDITS_BETWEEN_PAUSES - 1) await pause();
@@ -86,6 +102,13 @@ export async function openJournal({ storage, peers, now, newId }: JournalWorld) 
           return undo.reverse();
         },
       ),
+
+    /** Saves a row with a new id. It may be shown at once, since a closing tab cannot lose it. */
+    add(edit: Edit): Promise<void> {
+      const change = stamped(edit, newStamp(meta()), undefined);
+      peers.notes.leave(change);
+      return insert(change).finally(() => peers.notes.drop(change));
+    },
 
     preference: (scope: string, name: string): unknown =>
       asPreferences(documents.cache.getState().values[PREFERENCES_KEY])[scope]?.[name],

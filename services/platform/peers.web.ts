@@ -1,4 +1,24 @@
-import type { Peers } from '@/services/journal/peers';
+import type { Change } from '@/core/records';
+import type { Notes, Peers } from '@/services/journal/peers';
+
+function notesOf(database: string): Notes {
+  const prefix = `${database}/note/`;
+  const keyOf = ({ row }: Change) => prefix + row.mutationId;
+  return {
+    leave(change) {
+      try {
+        localStorage.setItem(keyOf(change), JSON.stringify(change));
+      } catch {
+        // Full storage is reported by the write that follows.
+      }
+    },
+    drop: (change) => localStorage.removeItem(keyOf(change)),
+    all: () =>
+      Object.entries<string>(localStorage)
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([, text]) => JSON.parse(text) as Change),
+  };
+}
 
 export function joinPeers(database: string): Peers {
   const channel = new BroadcastChannel(database);
@@ -9,5 +29,6 @@ export function joinPeers(database: string): Peers {
       channel.onmessage = (event: MessageEvent<string[]>) => onChange(event.data);
       return () => channel.close();
     },
+    notes: notesOf(database),
   };
 }
