@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { tick } from '@/services/haptics';
 
 import { TabScene } from './tab-scene';
+import { usePreparedTabs } from './use-prepared-tabs';
 
 const TABS = [
   { route: 'index', label: 'today', icon: 'sunny' },
@@ -21,9 +21,6 @@ const TABS = [
   { route: 'companion', label: 'companion', icon: 'chatbubble-ellipses' },
   { route: 'more', label: 'more', icon: 'grid' },
 ] as const;
-
-const PREPARED_TABS = ['insight', 'body'];
-const PREPARE_AFTER_MS = 1500;
 
 const useStyles = themedStyles((theme) => ({
   bar: {
@@ -53,16 +50,7 @@ const useStyles = themedStyles((theme) => ({
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const { routes, index } = navigation.getState();
-      // Under a form it would disturb the browser's history while Back is being held.
-      if (!navigation.isFocused() || routes[index]?.name !== 'index') return;
-      for (const tab of PREPARED_TABS) navigation.preload(tab);
-    }, PREPARE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [navigation]);
+  usePreparedTabs({ state, navigation });
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -94,7 +94,7 @@ export function createDocuments(storage: KeyValueStorage, peers: Peers) {
     try {
       const texts = await readTexts(storage, keys);
       publish(
-        [...texts].map(([key, text]) => ({ key, text, value: parse(key, text) })),
+        await mapInSlices(texts, ([key, text]) => ({ key, text, value: parse(key, text) })),
         listed,
       );
     } catch (error) {
