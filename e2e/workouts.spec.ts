@@ -173,3 +173,42 @@ test('Today leads to a gym session, and the list reaches back through the years'
   await page.getByRole('radio', { name: firstYear }).click();
   await expect(page.getByTestId('workout-row').first()).toContainText(firstYear);
 });
+
+test('scrolling reuses a few rows, and rebuilds none of them', async ({ page, user }) => {
+  const target = { fastSPerKm: 240, slowSPerKm: 260 };
+  const rep = [
+    metresAt(1000, 250, { kind: 'work', target }),
+    secondsAt(60, 480, { kind: 'recovery' }),
+  ];
+  const kinds = [
+    { intervals: [...rep, ...rep, ...rep] },
+    { sets: [setOf('Squat', 90, 5)] },
+    { intervals: [metresAt(5000, 300)] },
+  ];
+  await user.seed(
+    Array.from({ length: 60 }, (_, day) =>
+      put(
+        'workout',
+        workoutOn(user.profileId, ago(day), { ...kinds[day % 3], title: `Session ${day + 1}` }),
+      ),
+    ),
+  );
+  await openAs(page, user, '/workouts');
+  await page.getByText('3 of 3 on target').first().hover();
+  await page.evaluate(() => {
+    window.rebuilt = 0;
+    new MutationObserver((changes) => {
+      window.rebuilt += changes.filter(
+        ({ target, removedNodes: [node] }) =>
+          node instanceof Element && target.closest('[data-testid=workout-row]'),
+      ).length;
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(page.getByText('Session 60')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  expect(await page.evaluate(() => window.rebuilt)).toBe(0);
+  expect(await page.getByTestId('workout-row').count()).toBeLessThan(25);
+});
