@@ -14,7 +14,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@gorhom|@shopify|@noble|@sentry|gifted-charts-core|uuid))',
+    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@gorhom|@shopify|@noble|@sentry|gifted-charts-core))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
