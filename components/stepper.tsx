@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -33,13 +33,10 @@ function StepButton({ label, icon, large, onStep }: StepButtonProps) {
     tick();
     onStep?.();
   };
-  const latestStep = useRef(step);
-  useEffect(() => {
-    latestStep.current = step;
-  });
+  const repeat = useEffectEvent(step);
   useEffect(() => {
     if (!held) return;
-    const timer = setInterval(() => latestStep.current(), REPEAT.everyMs);
+    const timer = setInterval(() => repeat(), REPEAT.everyMs);
     return () => clearInterval(timer);
   }, [held]);
 

@@ -4,6 +4,7 @@ import type { Preview } from '@/core/import';
 import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
+import { holdPage } from '@/services/hold-page';
 
 import { importPreview } from './import-actions';
 import type { Outcome } from './use-import-file';
@@ -23,13 +24,15 @@ export function useSaveImport(fileName: string, onDone: (outcome: Outcome) => vo
     );
     setFailed(false);
     setProgress(0);
-    importPreview(journal, preview, request, { onProgress: setProgress }).then(
-      (count) => onDone({ count, hasBody }),
-      () => {
-        setProgress(null);
-        setFailed(true);
-      },
-    );
+    importPreview(journal, preview, request, { onProgress: setProgress })
+      .finally(holdPage())
+      .then(
+        (count) => onDone({ count, hasBody }),
+        () => {
+          setProgress(null);
+          setFailed(true);
+        },
+      );
   }
 
   return { save, progress, failed };
