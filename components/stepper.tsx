@@ -1,6 +1,7 @@
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -33,12 +34,12 @@ function StepButton({ label, icon, large, onStep }: StepButtonProps) {
     tick();
     onStep?.();
   };
-  const repeat = useEffectEvent(step);
+  const repeat = useLatestCallback(step);
   useEffect(() => {
     if (!held) return;
-    const timer = setInterval(() => repeat(), REPEAT.everyMs);
+    const timer = setInterval(repeat, REPEAT.everyMs);
     return () => clearInterval(timer);
-  }, [held]);
+  }, [held, repeat]);
 
   return (
     <Tappable

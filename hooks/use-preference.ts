@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { sayNotSaved } from '@/services/toasts';
+
 import { useProfile } from './use-profile';
-import { sayNotSaved } from './use-save';
 import { useSession } from './use-session';
 
 /** State that this device remembers for the open profile, shared by name. It is not synced. */

@@ -1,12 +1,9 @@
 import { holdPage } from '@/services/hold-page';
 import { i18n } from '@/services/i18n';
 import type { Edits } from '@/services/journal';
-import { showToast } from '@/services/toasts';
+import { sayNotSaved, showToast } from '@/services/toasts';
 
 import { useSession } from './use-session';
-
-export const sayNotSaved = (): void =>
-  showToast({ text: i18n.t('common.errors.notSaved'), failure: true });
 
 /**
  * The way that screens write. It resolves to whether the edits were saved, and has told the

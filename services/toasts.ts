@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { i18n } from './i18n';
+
 export interface Toast {
   text: string;
   /** A failure is repeated inside an open sheet, which would otherwise cover it. */
@@ -17,5 +19,8 @@ export const toasts = createStore<{ toast: Toast | null; serial: number }>(() =>
 
 export const showToast = (toast: Toast): void =>
   toasts.setState(({ serial }) => ({ toast, serial: serial + 1 }));
+
+export const sayNotSaved = (): void =>
+  showToast({ text: i18n.t('common.errors.notSaved'), failure: true });
 
 export const hideToast = (): void => toasts.setState({ toast: null });

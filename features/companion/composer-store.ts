@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LocalDate } from '@/core/dates';
-import { i18n } from '@/services/i18n';
 import { newId } from '@/services/ids';
 import type { Session } from '@/services/session';
-import { showToast } from '@/services/toasts';
+import { sayNotSaved } from '@/services/toasts';
 
 import { askCompanion } from './companion-calls';
 import { failureOf, type Failure } from './failures';
@@ -45,7 +44,7 @@ function createComposer(session: Session, profileId: string) {
     if (text === before.text && workout === before.workout && sentAs === before.sentAs) return;
     journal
       .setPreference(profileId, DRAFT, { text, workout, sentAs } satisfies Draft)
-      .catch(() => showToast({ text: i18n.t('common.errors.notSaved'), failure: true }));
+      .catch(sayNotSaved);
   });
 
   /** Ends a try, unless the person has moved on from its question. */

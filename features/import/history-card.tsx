@@ -11,7 +11,7 @@ import { useRecords } from '@/hooks/use-records';
 import { useSession, useSyncStatus } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-today';
 import { dateText, spanText } from '@/services/format';
-import { showToast } from '@/services/toasts';
+import { sayNotSaved, showToast } from '@/services/toasts';
 
 import { undoImport } from './import-actions';
 import { counted } from './import-text';
@@ -30,14 +30,11 @@ export function HistoryCard({ onUndone }: { onUndone: () => void }) {
   async function undo(record: FileImport) {
     if (isArriving) return showToast({ text: t('dataImport.history.arriving'), failure: true });
     setBusy(true);
-    await undoImport(journal, record).then(
-      () => {
-        setAsked(null);
-        showToast({ text: t('dataImport.history.undone') });
-        onUndone();
-      },
-      () => showToast({ text: t('common.errors.notSaved'), failure: true }),
-    );
+    await undoImport(journal, record).then(() => {
+      setAsked(null);
+      showToast({ text: t('dataImport.history.undone') });
+      onUndone();
+    }, sayNotSaved);
     setBusy(false);
   }
 

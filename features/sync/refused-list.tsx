@@ -21,7 +21,7 @@ import {
   retryRefused,
   type RefusedChange,
 } from '@/services/sync/outbox';
-import { showToast } from '@/services/toasts';
+import { sayNotSaved } from '@/services/toasts';
 
 import { changeWords, reasonWords } from './refusal-words';
 import { counted } from './use-sync-summary';
@@ -36,10 +36,7 @@ function Choices({ changes }: { changes: RefusedChange[] }) {
   const amount = counted(changes.length);
 
   const settle = (action: typeof retryRefused) =>
-    action(journal, changes).then(
-      () => setAsking(false),
-      () => showToast({ text: t('common.errors.notSaved'), failure: true }),
-    );
+    action(journal, changes).then(() => setAsking(false), sayNotSaved);
   return (
     <Row wrap>
       <Button

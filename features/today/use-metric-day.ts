@@ -12,10 +12,11 @@ import {
 } from '@/core/metrics';
 import { put, remove, type Edit } from '@/core/records';
 import { useDayRecords } from '@/hooks/use-records';
-import { sayNotSaved, useSave } from '@/hooks/use-save';
+import { useSave } from '@/hooks/use-save';
 import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
 import { tick } from '@/services/haptics';
+import { sayNotSaved } from '@/services/toasts';
 
 type Change = (day: MetricDay) => Edit[];
 
