@@ -136,6 +136,9 @@ test('Polar is credited beside what is worked out from its data, also after disc
     await page.goto(path);
     await expect(page.getByText('With data from Polar.')).toBeVisible();
   }
+  // Under the chart, and under the list of every series.
+  await page.goto('/insight?series=metric:sleep');
+  await expect(page.getByText('With data from Polar.')).toHaveCount(2);
   await page.goto('/companion');
   await expect(page.getByText('May use data from Polar.')).toBeVisible();
 });
