@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,8 @@ import { useStreak } from './use-streak';
 export function StreakBadge({ habit, date }: { habit: HabitDef; date: LocalDate }) {
   const { t } = useTranslation();
   const { hideStreaks } = useProfile();
-  const { length, status } = useStreak(habit, date);
+  // Counting back through years must not hold up a change of day.
+  const { length, status } = useStreak(habit, useDeferredValue(date));
 
   if (hideStreaks) return null;
   if (status === 'failed') {
