@@ -1,45 +1,37 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { digestOf, GLANCE, type Digest, type Reading } from '@/core/body';
-import { addDays, daysBetween, monthOf } from '@/core/dates';
+import { digestOf, GLANCE, type Digest } from '@/core/body';
+import { addDays, monthOf } from '@/core/dates';
+import { useCache } from '@/hooks/use-cache';
 import { useProfile } from '@/hooks/use-profile';
-import { allLoaded, useRecordMonths, useRecords } from '@/hooks/use-records';
+import { allLoaded, useRecords } from '@/hooks/use-records';
 import { useSession } from '@/hooks/use-session';
 import { useSettled } from '@/hooks/use-settled';
 import { useToday } from '@/hooks/use-today';
+import { BODY_DIGEST } from '@/services/journal/digests';
+import { asPreferences, PREFERENCES_KEY } from '@/services/journal/meta';
 
 import { ALL_TIME, useExcludedDays } from './use-body-history';
 
-const KEPT_DIGEST = 'body.digest';
-const READ_PAST_AFTER_MS = 600;
-const SETTLING_DAYS = 56;
-
-/** After eight weeks, what came before makes up under 0.3% of a trend. */
-function settlesWeightTrend(readings: readonly Reading[]): boolean {
-  const dates = readings.flatMap(({ type, date }) => (type === 'weight' ? date : [])).sort();
-  const [first, last] = [dates[0], dates.at(-1)];
-  return Boolean(first && last && daysBetween(first, last) >= SETTLING_DAYS);
-}
+const RENEW_AFTER_MS = 600;
 
 /**
  * The recent months' readings and a digest of all before them. The screen opens with the digest
- * that this device kept last time, so years of readings cost it nothing; they are read just after.
+ * that this device kept, so years of readings cost it nothing. It is renewed just after.
  */
 export function useDigestedReadings() {
   const { journal } = useSession();
   const profileId = useProfile().id;
   const excluded = useExcludedDays();
-  const opened = useSettled(true, READ_PAST_AFTER_MS);
-  const firstRecentMonth = monthOf(addDays(useToday(), -GLANCE.days));
-  const before = `${firstRecentMonth}-01`;
-  const hasPast = useRecordMonths('measurement').some((month) => month < firstRecentMonth);
-
-  const [kept] = useState(() => journal.preference(profileId, KEPT_DIGEST) as Digest | undefined);
+  const before = `${monthOf(addDays(useToday(), -GLANCE.days))}-01`;
+  const kept = useCache(
+    ({ values }) =>
+      asPreferences(values[PREFERENCES_KEY])[profileId]?.[BODY_DIGEST] as Digest | undefined,
+  );
   const from = kept && kept.before < before ? kept.before : before;
   const recent = useRecords('measurement', { ...ALL_TIME, from });
-  const pastCanWait = hasPast && (kept !== undefined || settlesWeightTrend(recent.rows));
 
-  const due = opened ?? (!kept && recent.status === 'ready');
+  const due = useSettled(true, RENEW_AFTER_MS) ?? !kept;
   const { rows: pastRows, ...past } = useRecords('measurement', {
     ...ALL_TIME,
     to: due ? addDays(before, -1) : ALL_TIME.from,
@@ -52,13 +44,13 @@ export function useDigestedReadings() {
 
   useEffect(() => {
     // If it cannot be kept, the next opening makes it again.
-    if (fresh) journal.setPreference(profileId, KEPT_DIGEST, fresh).catch(() => undefined);
+    if (fresh) journal.setPreference(profileId, BODY_DIGEST, fresh).catch(() => undefined);
   }, [journal, profileId, fresh]);
 
   const digest = fresh ?? kept ?? { before, readings: [], trends: {} };
   return {
     readings: [...digest.readings, ...recent.rows.filter(({ date }) => date >= digest.before)],
     trends: digest.trends,
-    read: pastCanWait && past.status === 'loading' ? recent : allLoaded(recent, past),
+    read: kept && past.status === 'loading' ? recent : allLoaded(recent, past),
   };
 }

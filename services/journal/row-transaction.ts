@@ -1,5 +1,6 @@
 import { isProfileDeletion, profileIdOf, type Edit } from '@/core/records';
 
+import { dropOutdatedDigests } from './digests';
 import type { Documents, DocumentTransaction } from './documents';
 import { asMeta, asPreferences, META_KEY, PREFERENCES_KEY, type Meta } from './meta';
 import {
@@ -61,6 +62,7 @@ async function begin(tx: DocumentTransaction, expectedKeys: string[]) {
 
   async function finish() {
     if (deletedProfiles.size > 0) await purgeDeletedProfiles();
+    await dropOutdatedDigests(tx, [...touched]);
     for (const key of touched) {
       const rows = [...shard(key).values()];
       tx.set(key, rows.length > 0 ? rows : undefined);

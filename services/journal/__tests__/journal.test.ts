@@ -2,11 +2,13 @@ import { expect, test } from 'vitest';
 
 import { BUILT_IN_KEYS } from '@/core/metrics';
 import { put, remove } from '@/core/records';
+import { loggedReading } from '@/dev/testing/measurements';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
 import { loggedDays, loggedEvent } from '@/dev/testing/records';
 import { testProfile } from '@/dev/testing/test-backend';
 import { openTestJournal } from '@/dev/testing/test-device';
 import { NewerFormatError } from '@/services/journal';
+import { BODY_DIGEST } from '@/services/journal/digests';
 import { countRows } from '@/services/journal/meta';
 import { shardsOf } from '@/services/journal/shards';
 
@@ -37,6 +39,16 @@ test('edits that are worked out in their turn see the writes before them', async
   const increment = async (read) => mood(((await read('entry', profile.id))[0]?.value ?? 0) + 1);
   await Promise.all([1, 2, 3].map(() => journal.write(increment)));
   expect(await values(journal)).toEqual([3]);
+});
+
+test('a digest outlasts later readings, and goes with any change to those that it sums up', async () => {
+  const journal = await open();
+  const digest = { before: '2026-03-01' };
+  await journal.setPreference(profile.id, BODY_DIGEST, digest);
+  await journal.write([loggedReading(profile.id, 'weight', '2026-03-01', 70, 'kg')]);
+  expect(journal.preference(profile.id, BODY_DIGEST)).toEqual(digest);
+  await journal.write([loggedReading(profile.id, 'height', '2026-02-28', 170, 'cm')]);
+  expect(journal.preference(profile.id, BODY_DIGEST)).toBeUndefined();
 });
 
 test('a failed write shows nothing and loses nothing', async () => {
