@@ -9,6 +9,14 @@ const addWater = (page) =>
     .getByRole('button', { name: /^Add 250/ })
     .click();
 
+/** Makes a tab's storage wait until `resumeStorage()` is called in it. */
+const stallStorage = (page) =>
+  page.evaluate(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    const resumed = new Promise((resume) => (window.resumeStorage = resume));
+    navigator.locks.request = (...task) => resumed.then(() => request(...task));
+  });
+
 test('an edit survives its tab being closed at once, and is sent from the next', async ({
   page,
   context,
@@ -35,7 +43,7 @@ test('an addition that is shown before storage has answered survives its tab, on
 }) => {
   await openAs(page, user, DAY);
   await expectValue(page, 'Water', 'Not logged');
-  await page.evaluate(() => void (navigator.locks.request = () => new Promise(() => {})));
+  await stallStorage(page);
   await addWater(page);
   await expectValue(page, 'Water', '250 ml');
   await page.close();
@@ -46,6 +54,27 @@ test('an addition that is shown before storage has answered survives its tab, on
     expect(await next.evaluate(() => JSON.stringify(localStorage))).not.toContain('entry');
   }
   await expect.poll(() => user.stored('entry')).toMatchObject([{ value: 250 }]);
+
+  const [closing, open] = context.pages();
+  await stallStorage(closing);
+  await addWater(closing);
+  await closing.close();
+  await expectValue(open, 'Water', '500 ml');
+});
+
+test('Undo takes back the latest taps, also while storage is still busy with them', async ({
+  page,
+  user,
+}) => {
+  await openAs(page, user, DAY);
+  await addWater(page);
+  await expect(page.getByLabel('Undo the last change to Water')).toBeVisible();
+  await stallStorage(page);
+  for (const name of [/^Add 500/, /^Add 500/, /^Undo/, /^Undo/]) {
+    await press(metricCard(page, 'Water'), name);
+  }
+  await page.evaluate(() => window.resumeStorage());
+  await expectValue(page, 'Water', '250 ml');
 });
 
 test('two tabs that log at the same time lose and double nothing', async ({

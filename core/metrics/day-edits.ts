@@ -28,6 +28,9 @@ export function setValue(day: MetricDay, value: number): Edit[] {
   return [...clearValue(day).filter(({ row }) => row.id !== entry.id), put('entry', entry)];
 }
 
+/** The place of a synced total that was carried over: after a typed total, before any addition. */
+const CARRIED = 1;
+
 interface Fresh {
   id: string;
   now: number;
@@ -35,7 +38,11 @@ interface Fresh {
 
 /** An addition is a row of its own, so that those from two devices both count. */
 export function additionTo(day: MetricDay, value: number, { id, now }: Fresh): EntryDraft {
-  const sortKey = Math.max(now, ...manualValues(day).map((entry) => entry.sortKey + 1));
+  const sortKey = Math.max(
+    now,
+    CARRIED + 1,
+    ...manualValues(day).map((entry) => entry.sortKey + 1),
+  );
   return { ...manualEntry(day, value), id, sortKey };
 }
 
@@ -44,18 +51,25 @@ export function addValue(day: MetricDay, value: number, fresh: Fresh): Edit[] {
   const shown = dayValue(day.metric, day.entries);
   // A manual row hides a synced total, so that total is carried over and the number only goes up.
   const carried = shown && shown.source !== 'manual' && day.metric.aggregation === 'sum';
-  return carried ? [...setValue(day, shown.value), addition] : [addition];
+  return carried
+    ? [put('entry', { ...manualEntry(day, shown.value), sortKey: CARRIED }), addition]
+    : [addition];
 }
 
 export const lastAddition = (day: MetricDay): EntryDraft | undefined =>
   manualValues(day)
-    .filter(({ sortKey }) => sortKey > 0)
+    .filter(({ sortKey }) => sortKey > CARRIED)
     .sort((a, b) => a.sortKey - b.sortKey)
     .at(-1);
 
+/** A carried total goes with the last addition to it, so that the day follows its source again. */
 export function removeLastAddition(day: MetricDay): Edit[] {
   const addition = lastAddition(day);
-  return addition ? [remove('entry', addition)] : [];
+  if (!addition) return [];
+  const isLast = manualValues(day).every(
+    (entry) => entry === addition || entry.sortKey === CARRIED,
+  );
+  return isLast ? clearValue(day) : [remove('entry', addition)];
 }
 
 export const emotionsOf = (entries: readonly EntryDraft[]): string[] => [

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { removeLastAddition, shownUnit, type MetricDef } from '@/core/metrics';
@@ -33,7 +34,11 @@ function AddPill({ metric, editor, amount }: AmountProps) {
   );
 }
 
-function TakeBackPill({ metric, editor, amount }: AmountProps) {
+function TakeBackPill({
+  metric,
+  amount,
+  onPress,
+}: Omit<AmountProps, 'editor'> & { onPress: () => void }) {
   const { t } = useTranslation();
   const { full, short } = useAmountTexts(metric, amount);
   return (
@@ -43,10 +48,12 @@ function TakeBackPill({ metric, editor, amount }: AmountProps) {
       icon="remove-circle"
       text={short}
       aria-label={t('today.takeBack', { amount: full })}
-      onPress={() => editor.apply(removeLastAddition)}
+      onPress={onPress}
     />
   );
 }
+
+const DOUBLE_TAP_MS = 600;
 
 interface Props extends ControlProps {
   amounts: readonly number[];
@@ -55,19 +62,29 @@ interface Props extends ControlProps {
 
 export function QuickAdd({ metric, value, editor, amounts, lastAdded }: Props) {
   const { t } = useTranslation();
+  // "None" takes the place of the last take-back, where a tap too many must not log a zero.
+  const takenBackAt = useRef(-Infinity);
+  const takeBack = () => {
+    takenBackAt.current = performance.now();
+    void editor.apply(removeLastAddition);
+  };
+  const logNone = () => {
+    if (performance.now() - takenBackAt.current > DOUBLE_TAP_MS) void editor.set(0);
+  };
+
   return (
     <PillRow>
       {amounts.map((amount) => (
         <AddPill key={amount} metric={metric} editor={editor} amount={amount} />
       ))}
       {lastAdded ? (
-        <TakeBackPill metric={metric} editor={editor} amount={lastAdded} />
+        <TakeBackPill metric={metric} amount={lastAdded} onPress={takeBack} />
       ) : (
         <Pill
           look={value === 0 ? 'filled' : 'neutral'}
           hue={metricLook(metric).hue}
           text={t('today.none')}
-          onPress={() => editor.set(0)}
+          onPress={logNone}
         />
       )}
     </PillRow>

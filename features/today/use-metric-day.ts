@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, useState } from 'react';
+import { startTransition, useOptimistic } from 'react';
 
 import type { LocalDate } from '@/core/dates';
 import {
@@ -18,6 +18,8 @@ import { useSession } from '@/hooks/use-session';
 import { tick } from '@/services/haptics';
 import { sayNotSaved } from '@/services/toasts';
 
+import { useUndoSteps, type Step } from './use-undo-steps';
+
 type Change = (day: MetricDay) => Edit[];
 
 /** Each resolves to whether the change was saved. */
@@ -25,11 +27,6 @@ export interface DayEditor {
   apply: (change: Change) => Promise<boolean>;
   set: (value: number) => Promise<boolean>;
   add: (value: number) => Promise<boolean>;
-}
-
-interface Step {
-  date: LocalDate;
-  reversal: Edit[];
 }
 
 function useDayEditor(
@@ -86,24 +83,15 @@ function useDayEditor(
 const withAddition = (entries: readonly EntryDraft[], addition: EntryDraft) =>
   entries.some(({ id }) => id === addition.id) ? entries : [...entries, addition];
 
-/** One metric's day and the ways to change it. `undo` is there while there is a step to take back. */
+/** One metric's day and the ways to change it. */
 export function useMetricDay(metric: MetricDef, date: LocalDate) {
-  const save = useSave();
   const stored = useDayRecords('entry', date, ({ metricId }) => metricId === metric.id);
   const [shown, showEarly] = useOptimistic<readonly EntryDraft[], EntryDraft>(stored, withAddition);
-  const [steps, setSteps] = useState<readonly Step[]>([]);
+  const { remember, undo } = useUndoSteps(date);
   // A synced total is carried into the first addition, which therefore needs the stored entries.
   const hasSynced = stored.some(({ source }) => source !== 'manual');
-  const editor = useDayEditor(metric, date, hasSynced ? null : showEarly, (step) =>
-    setSteps((earlier) => [...earlier, step]),
-  );
+  const editor = useDayEditor(metric, date, hasSynced ? null : showEarly, remember);
 
-  const last = steps.findLast((step) => step.date === date);
-  const undo =
-    last &&
-    (async () => {
-      if (await save(last.reversal)) setSteps((all) => all.filter((step) => step !== last));
-    });
   const day: MetricDay = { metric, date, entries: shown.filter((entry) => entry.date === date) };
   return { day, editor, undo };
 }

@@ -66,13 +66,13 @@ export async function openJournal({ storage, peers, now, newId }: JournalWorld) 
         rows.set(change, { row: change.row, dirty: true });
     });
 
-  // Finishes what a closed tab began. What cannot be saved now waits for the next launch.
-  for (const change of peers.notes.all()) {
-    await insert(change).then(
-      () => peers.notes.drop(change),
-      () => undefined,
+  // The tab that left a note may not live to save it. What fails here waits for the next launch.
+  const finishNotes = () =>
+    Promise.allSettled(
+      peers.notes.all().map((change) => insert(change).then(() => peers.notes.drop(change))),
     );
-  }
+  peers.notes.onLeft(finishNotes);
+  await finishNotes();
 
   const read: ReadRecords = (...query) =>
     transactRows(documents, [], (rows) => reader(rows)(...query));

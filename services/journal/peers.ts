@@ -5,6 +5,8 @@ export interface Notes {
   leave: (change: Change) => void;
   drop: (change: Change) => void;
   all: () => Change[];
+  /** Hears of another copy's notes, for as long as this one listens to its peers. */
+  onLeft: (listener: () => void) => void;
 }
 
 /** How one open copy of a journal gets along with the others, such as a browser's tabs. */
@@ -22,5 +24,5 @@ export const NO_PEERS: Peers = {
   exclusively: (task) => task(),
   announce: () => {},
   listen: () => () => {},
-  notes: { leave: () => {}, drop: () => {}, all: () => [] },
+  notes: { leave: () => {}, drop: () => {}, all: () => [], onLeft: () => {} },
 };

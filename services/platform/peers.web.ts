@@ -1,7 +1,7 @@
 import type { Change } from '@/core/records';
 import type { Notes, Peers } from '@/services/journal/peers';
 
-function notesOf(database: string): Notes {
+function notesOf(database: string, signal: AbortSignal): Notes {
   const prefix = `${database}/note/`;
   const keyOf = ({ row }: Change) => prefix + row.mutationId;
   return {
@@ -17,18 +17,28 @@ function notesOf(database: string): Notes {
       Object.entries<string>(localStorage)
         .filter(([key]) => key.startsWith(prefix))
         .map(([, text]) => JSON.parse(text) as Change),
+    onLeft: (listener) =>
+      addEventListener(
+        'storage',
+        ({ key, newValue }) => key?.startsWith(prefix) && newValue && listener(),
+        { signal },
+      ),
   };
 }
 
 export function joinPeers(database: string): Peers {
   const channel = new BroadcastChannel(database);
+  const joined = new AbortController();
   return {
     exclusively: async (task) => navigator.locks.request(database, task),
     announce: (changedKeys) => channel.postMessage(changedKeys),
     listen(onChange) {
       channel.onmessage = (event: MessageEvent<string[]>) => onChange(event.data);
-      return () => channel.close();
+      return () => {
+        channel.close();
+        joined.abort();
+      };
     },
-    notes: notesOf(database),
+    notes: notesOf(database, joined.signal),
   };
 }

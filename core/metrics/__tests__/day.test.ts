@@ -82,6 +82,15 @@ test('adding to a synced total raises it, and two devices carry it over only onc
   expect(shown(saved(synced, [...add(250)(synced), ...add(250)(synced)]))?.value).toBe(1500);
 });
 
+test('taking every addition back lets a synced total show again', () => {
+  const raised = after(dayOf('water', { health_platform: 1000 }), add(250), add(250));
+  expect(shown(after(raised, removeLastAddition))).toEqual({ value: 1250, source: 'manual' });
+  expect(shown(after(raised, removeLastAddition, removeLastAddition))).toEqual({
+    value: 1000,
+    source: 'health_platform',
+  });
+});
+
 test('one source counts, never a sum of them', () => {
   const platforms = { activity_platform: 1, training_platform: 2 };
   expect(shown(dayOf('steps', platforms))?.value).toBe(2);
