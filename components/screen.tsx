@@ -23,6 +23,7 @@ const useStyles = themedStyles((theme) => ({
     paddingTop: SPACE.sm,
     paddingBottom: SIZE.tabBar,
   },
+  word: { flexGrow: 1, flexShrink: 1 },
   tabHeader: { minHeight: SIZE.touch },
 }));
 
@@ -50,15 +51,16 @@ export function Screen({ title, tab, actions, backdrop, fixed, scrollRef, childr
   const { t } = useTranslation();
 
   const headerScrolls = tab && !fixed;
+  // One word cannot break, so the actions go below it when large text leaves no room.
+  const oneWord = !title?.includes(' ');
   const header = title !== undefined && (
-    <Row gap="sm" style={headerScrolls ? styles.tabHeader : styles.bar}>
+    <Row gap="sm" wrap={oneWord} style={headerScrolls ? styles.tabHeader : styles.bar}>
       {!tab && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
-      <Column fill>
+      <Column fill={!oneWord} style={oneWord && styles.word}>
         <Heading
           level={1}
           variant={tab ? 'page' : 'title'}
-          numberOfLines={title.includes(' ') ? 2 : 1}
-          adjustsFontSizeToFit
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
         >
           {title}

@@ -255,3 +255,20 @@ test('a child gets no weight goal or BMI, and a custom type has its own unit and
   await expect.poll(() => user.stored('goal')).toEqual([]);
   await expectStored(user, builtIn);
 });
+
+test('deleting a reading leaves the history where it was', async ({ page, user }) => {
+  const readings = Array.from({ length: 150 }, (_, day) => ['weight', day, 70 + day / 10, 'kg']);
+  await openWith(page, user, readings, '/body/weight');
+  await page.getByTestId('chart').hover();
+  const row = (text) => page.getByTestId('reading').filter({ hasText: text });
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(row('74.5 kg')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  await row('74.3 kg').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(row('74.3 kg')).toBeHidden();
+  await expect(row('74.4 kg')).toBeInViewport();
+});

@@ -296,3 +296,27 @@ test('a chart prepared in the background is out of the keyboard’s reach, and o
   await page.getByRole('tab', { name: 'Insight' }).click();
   expect(await cursor.getAttribute('aria-valuetext')).toContain('Mood: 5');
 });
+
+test('a clicked day opens at the top of Today, and Back returns to the chart', async ({
+  page,
+  user,
+}) => {
+  await user.seed(loggedDays(user.profileId, 'mood', TODAY, times(28, 3)));
+  await page.clock.setSystemTime(`${TODAY}T12:00`);
+  await openAs(page, user);
+  await metricCard(page, 'Steps').scrollIntoViewIfNeeded();
+  await page.getByRole('tab', { name: 'Insight' }).click();
+
+  await cursorOf(page).click({ position: { x: 5, y: 50 } });
+  const { x, y } = await button(page, 'Open day').boundingBox();
+  await page.mouse.move(x + 20, y + 20, { steps: 10 });
+  await button(page, 'Open day').click();
+  await expect(button(page, /^Choose a day.*Mon, 1 Jun/)).toBeInViewport();
+
+  await page.goBack();
+  await button(page, /^Choose what/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, /^Choose a day.*Today/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

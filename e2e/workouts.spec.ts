@@ -174,7 +174,10 @@ test('Today leads to a gym session, and the list reaches back through the years'
   await expect(page.getByTestId('workout-row').first()).toContainText(firstYear);
 });
 
-test('scrolling reuses a few rows, and rebuilds none of them', async ({ page, user }) => {
+test('scrolling reuses a few rows, and a visit to one leaves the list where it was', async ({
+  page,
+  user,
+}) => {
   const target = { fastSPerKm: 240, slowSPerKm: 260 };
   const rep = [
     metresAt(1000, 250, { kind: 'work', target }),
@@ -210,5 +213,10 @@ test('scrolling reuses a few rows, and rebuilds none of them', async ({ page, us
     await expect(page.getByText('Session 60')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
   expect(await page.evaluate(() => window.rebuilt)).toBe(0);
+
+  await page.getByText('Session 59').click();
+  await expect(page.getByTestId('earlier-sessions')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Session 60')).toBeInViewport();
   expect(await page.getByTestId('workout-row').count()).toBeLessThan(25);
 });

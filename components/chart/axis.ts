@@ -10,6 +10,8 @@ const MINUTE_STEPS = [1, 2, 5, 10, 15, 20];
 const FRACTIONS = [0.001, 0.01, 0.1];
 const HOUR = 60;
 
+const magnitudeOf = (size: number) => 10 ** Math.floor(Math.log10(size));
+
 /** The axis of two such steps that holds the values, starting on a multiple of `grain`. */
 function covering(low: number, high: number, step: number, grain: number): Axis[] {
   const min = Math.floor(low / grain) * grain;
@@ -17,7 +19,7 @@ function covering(low: number, high: number, step: number, grain: number): Axis[
 }
 
 function roundAxis(low: number, high: number, smallestStep: number): Axis {
-  const unit = Math.max(smallestStep, 10 ** Math.floor(Math.log10((high - low) / 2)));
+  const unit = Math.max(smallestStep, magnitudeOf((high - low) / 2));
   const start = low > 0 && low < high / 5 ? 0 : low;
   const fits = DECIMAL_STEPS.flatMap((step) => covering(start, high, step * unit, unit));
   return fits[0] ?? { min: low, max: high };
@@ -45,7 +47,8 @@ export function axisFor(
   if (bounds) return { min: low, max: high };
   if (values.length === 0) return { min: 0, max: duration ? 2 * HOUR : 2 };
   // A constant runs along the middle, unless that would put negative numbers under a zero.
-  const margin = high - low < 1e-9 && Math.abs(low) >= 1 ? 1 : 0;
+  const margin =
+    high - low < 1e-9 && Math.abs(low) >= 1 ? Math.ceil(magnitudeOf(Math.abs(low)) / 10) : 0;
   if (duration) return durationAxis(low - margin, high + margin);
   if (largerUnit && high - low > 1.5 * largerUnit) return wholeUnitsAxis(low, high, largerUnit);
   // Steps are no finer than values are written, or two labels would read the same.

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, PointerEvent } from 'react';
+import { useRef, type KeyboardEvent, type PointerEvent } from 'react';
 
 import type { ScrubTarget } from './use-scrub-input';
 
@@ -15,13 +15,22 @@ const KEY_STEPS: Record<string, number> = {
 
 /** A finger, a mouse and the keys of a slider. */
 export function useScrubInput({ moveTo, moveBy }: ScrubTarget) {
-  const follow = ({ nativeEvent }: PointerEvent) => moveTo(nativeEvent.offsetX);
+  // A click holds its day while the mouse crosses the plot on its way to the readout.
+  const pinned = useRef(false);
   return {
     tabIndex: 0,
     // A drag that runs up or down belongs to the page.
     style: { touchAction: 'pan-y pinch-zoom', cursor: 'crosshair', userSelect: 'none' },
-    onPointerDown: follow,
-    onPointerMove: follow,
+    onPointerDown({ nativeEvent }: PointerEvent) {
+      pinned.current = true;
+      moveTo(nativeEvent.offsetX);
+    },
+    onPointerMove({ nativeEvent, buttons }: PointerEvent) {
+      if (buttons > 0 || !pinned.current) moveTo(nativeEvent.offsetX);
+    },
+    onPointerLeave() {
+      pinned.current = false;
+    },
     onKeyDown(event: KeyboardEvent) {
       const step = KEY_STEPS[event.key];
       if (step === undefined) return;

@@ -21,6 +21,12 @@ export const dayNumber = (date: LocalDate): number => Date.parse(date) / DAY_MS;
 export const dateOfDayNumber = (day: number): LocalDate =>
   new Date(day * DAY_MS).toISOString().slice(0, 10);
 
+export const isLocalDate = (text: unknown): text is LocalDate =>
+  typeof text === 'string' &&
+  text >= '1900' &&
+  Number.isInteger(dayNumber(text)) &&
+  dateOfDayNumber(dayNumber(text)) === text;
+
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   dateOfDayNumber(dayNumber(date) + days);
 

@@ -67,7 +67,13 @@ function DoneCard({ outcome, onPick }: { outcome: Outcome; onPick: () => void })
       <Text tone="supporting">{t('dataImport.done.text', { name })}</Text>
       <Button
         label={t(outcome.hasBody ? 'dataImport.done.body' : 'dataImport.done.insight')}
-        onPress={() => router.dismissTo(outcome.hasBody ? '/body' : '/insight')}
+        onPress={() =>
+          router.dismissTo(
+            outcome.hasBody
+              ? '/body'
+              : { pathname: '/insight', params: { showing: outcome.lastDate } },
+          )
+        }
       />
       <Button variant="soft" label={t('dataImport.done.another')} onPress={onPick} />
     </HeroCard>

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { LocalDate } from '@/core/dates';
 import { isProblem, type CsvFile, type Problem } from '@/core/import';
 import { files } from '@/services/files';
 
@@ -9,6 +10,7 @@ export interface Outcome {
   count: number;
   /** Whether any of it is on the Body tab. */
   hasBody: boolean;
+  lastDate: LocalDate | undefined;
 }
 
 export type Refusal = Problem | { problem: 'unreadable'; row?: undefined };

@@ -27,7 +27,7 @@ export function useSaveImport(fileName: string, onDone: (outcome: Outcome) => vo
     importPreview(journal, preview, request, { onProgress: setProgress })
       .finally(holdPage())
       .then(
-        (count) => onDone({ count, hasBody }),
+        (count) => onDone({ count, hasBody, lastDate: preview.span?.to }),
         () => {
           setProgress(null);
           setFailed(true);

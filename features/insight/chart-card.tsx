@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -112,10 +112,7 @@ export function ChartCard({ read, ...props }: Props & { read: ReturnType<UseSeri
   const { t } = useTranslation();
   const { view, period, chosen, onChange } = props;
   const [choosing, setChoosing] = useState(false);
-  const logged = useMemo(
-    () => read.series.filter((series) => isLoggedIn(series, period.span)),
-    [read.series, period.span],
-  );
+  const logged = read.series.filter((series) => isLoggedIn(series, period.span));
   const choose = (seriesIds: readonly string[]) => onChange({ seriesIds });
   const hasChoice = chosen.some(({ id }) => view.seriesIds.includes(id));
 
@@ -151,7 +148,9 @@ export function ChartCard({ read, ...props }: Props & { read: ReturnType<UseSeri
         <SeriesSheet
           offered={read.series.filter(
             (series) =>
-              !series.dormant || logged.includes(series) || view.seriesIds.includes(series.id),
+              !series.dormant ||
+              isLoggedIn(series, period.span) ||
+              view.seriesIds.includes(series.id),
           )}
           initialIds={idsOf(chosen)}
           onChoose={choose}

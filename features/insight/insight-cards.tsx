@@ -12,6 +12,7 @@ import { ReadingsCard } from './readings-card';
 import { SavedSheet } from './saved-sheet';
 import { useInsightData } from './use-insight-data';
 import { useInsightView, type ChangeView } from './use-insight-view';
+import { useLinkedView } from './use-linked-view';
 import { WeeklyCard } from './weekly-card';
 import { WorthALookCard } from './worth-a-look-card';
 
@@ -36,6 +37,7 @@ export function InsightCards({ savedOpen, onCloseSaved, onShowChart }: Props) {
     change(changed);
     onShowChart();
   };
+  useLinkedView(chart);
 
   return (
     <>

@@ -1,9 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { LocalDate } from '@/core/dates';
-import { MAX_COMPARED, rangeSpan, type Range } from '@/core/trends';
+import { rangeSpan, type Range } from '@/core/trends';
 import { usePreference } from '@/hooks/use-preference';
 import { useToday } from '@/hooks/use-today';
 
@@ -34,20 +33,6 @@ export type ChangeView = (change: Partial<InsightView>) => void;
 // A year of daily values is a thicket, so that range starts out averaged.
 const FIRST_VISIT: Remembered = { seriesIds: [], range: null, averaged: ['1y'] };
 const LAUNCH: Passing = { end: null, includeSickDays: false, shiftedId: null };
-
-/** Opens the series that the address names, as in `/insight?series=metric:sleep,metric:mood`. */
-function useLinkedSeries(change: ChangeView) {
-  const { series } = useLocalSearchParams<{ series?: string | string[] }>();
-  const linked = series?.toString();
-  const opened = useRef<string>(undefined);
-  useEffect(() => {
-    if (linked === opened.current) return;
-    opened.current = linked;
-    if (!linked) return;
-    change({ seriesIds: [...new Set(linked.split(','))].slice(0, MAX_COMPARED), end: null });
-    router.setParams({ series: undefined });
-  }, [linked, change]);
-}
 
 /** Storage hands back a copy of the ids, which must not count as a change and redraw the chart. */
 function useSameIds(ids: readonly string[]): readonly string[] {
@@ -81,6 +66,5 @@ export function useInsightView(): [InsightView, ChangeView] {
     if (Object.keys(changed).some((key) => key in FIRST_VISIT))
       remember({ seriesIds, range, averaged });
   });
-  useLinkedSeries(change);
   return [view, change];
 }

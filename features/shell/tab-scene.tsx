@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { browserStyle } from '@/constants/browser-style';
 import { LaggingCacheContext, useLaggingCache } from '@/hooks/use-cache';
+import { CoveredContext, useCovered } from '@/hooks/use-covered';
 
 const styles = StyleSheet.create({
   // Without a pointerEvents of its own, a browser would restyle all of the tab at each switch.
@@ -23,7 +24,11 @@ export function TabScene({ children }: { children: ReactNode }) {
   const prepared = useDeferredValue(true, shown);
   return (
     <LaggingCacheContext value={useLaggingCache(!shown)}>
-      <View style={[styles.scene, !shown && styles.hidden]}>{(shown || prepared) && children}</View>
+      <CoveredContext value={useCovered() || !shown}>
+        <View style={[styles.scene, !shown && styles.hidden]}>
+          {(shown || prepared) && children}
+        </View>
+      </CoveredContext>
     </LaggingCacheContext>
   );
 }

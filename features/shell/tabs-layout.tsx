@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
@@ -79,6 +79,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function TabsLayout() {
   return (
     <Tabs
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenLayout={(screen) => <TabScene>{guardScreen(screen)}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/button';
 import { CircleBackdrop } from '@/components/circle-backdrop';
@@ -50,9 +52,13 @@ function Day({ date }: { date: LocalDate }) {
 
 export function TodayScreen() {
   const { date } = useShownDate();
+  const page = useRef<ScrollView>(null);
+  // Only the top says which day is being logged.
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [date]);
+
   return (
     <>
-      <Screen tab backdrop={<CircleBackdrop />}>
+      <Screen tab scrollRef={page} backdrop={<CircleBackdrop />}>
         <TodayHeader />
         <DateBar />
         <DateStrip />
