@@ -256,7 +256,7 @@ test('a child gets no weight goal or BMI, and a custom type has its own unit and
   await expectStored(user, builtIn);
 });
 
-test('deleting a reading leaves the history where it was', async ({ page, user }) => {
+test('deleting or moving a reading leaves the history where it was', async ({ page, user }) => {
   const readings = Array.from({ length: 150 }, (_, day) => ['weight', day, 70 + day / 10, 'kg']);
   await openWith(page, user, readings, '/body/weight');
   await page.getByTestId('chart').hover();
@@ -271,4 +271,26 @@ test('deleting a reading leaves the history where it was', async ({ page, user }
   await expect(button(page, 'Undo')).toBeVisible();
   await expect(row('74.3 kg')).toBeHidden();
   await expect(row('74.4 kg')).toBeInViewport();
+
+  await row('74.2 kg').click();
+  await button(page, /^Date/).click();
+  await button(page, /^Saturday,? 2 May/).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(row('74.4 kg')).toBeInViewport();
+});
+
+test('the browser’s Back asks before it drops a typed weight', async ({ page, user }) => {
+  await openWith(page, user, [['weight', 1, 70, 'kg']]);
+  await button(page, /^Weight history/).click();
+  await button(page, /^Add a reading/).click();
+  await page.getByRole('textbox', { name: /^Weight/ }).fill('71');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expectStored(user, [
+    ['weight', 1, 70, 'kg'],
+    ['weight', 0, 71, 'kg'],
+  ]);
+  await expect(page).toHaveURL('/body/weight');
 });

@@ -3,6 +3,8 @@ import { naturalId } from '@/core/records';
 import type { Goal } from '@/core/schemas';
 import { inUnit, roundTo } from '@/core/units';
 
+import { isBodyTypeKey } from './catalogue';
+
 /** A type has one goal, whichever device sets it. */
 export const goalId = (profileId: string, type: string): string =>
   naturalId(profileId, 'goal', type);
@@ -29,6 +31,12 @@ export type GoalProgress = {
 /** Whether the target lies on the side of the start that the direction says. */
 export const pointsTheRightWay = ({ direction, target, startValue }: Omit<Aim, 'unit'>): boolean =>
   direction === 'hold' || (direction === 'lose' ? target < startValue : target > startValue);
+
+const MAX_FACTOR = 6;
+
+/** No body changes so many times over, so such a target has lost or gained a digit. */
+export const isOutOfReach = (type: string, { target, startValue }: Omit<Aim, 'unit'>): boolean =>
+  isBodyTypeKey(type) && Math.max(target / startValue, startValue / target) > MAX_FACTOR;
 
 interface Standing {
   today: LocalDate;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormChoice } from '@/components/form-fields';
 import { Field } from '@/components/text-field';
-import { goalId, isPossible, pointsTheRightWay } from '@/core/body';
+import { goalId, isOutOfReach, isPossible, pointsTheRightWay } from '@/core/body';
 import { put, remove } from '@/core/records';
 import { goalSchema, type Goal } from '@/core/schemas';
 import { inUnit, roundTo } from '@/core/units';
@@ -33,14 +33,14 @@ function schemaFor(type: BodyType) {
     .object({ direction: goalSchema.shape.direction, target: amount, start: amount })
     .transform(({ direction, target: { value, unit }, start }, context) => {
       const aim = { direction, target: value, startValue: inUnit(start, unit).value, unit };
-      if (!pointsTheRightWay(aim)) {
-        const key = direction === 'lose' ? 'body.goal.mustBeBelow' : 'body.goal.mustBeAbove';
+      const refuse = (reason: 'mustBeBelow' | 'mustBeAbove' | 'outOfReach') =>
         context.addIssue({
           code: 'custom',
           path: ['target'],
-          message: i18n.t(key, { start: amountText(type, start) }),
+          message: i18n.t(`body.goal.${reason}`, { start: amountText(type, start) }),
         });
-      }
+      if (!pointsTheRightWay(aim)) refuse(direction === 'lose' ? 'mustBeBelow' : 'mustBeAbove');
+      else if (isOutOfReach(type.id, aim)) refuse('outOfReach');
       return aim;
     });
 }

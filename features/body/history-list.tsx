@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/layout';
@@ -67,6 +67,16 @@ interface Props {
   onOpen: (reading: Measurement) => void;
 }
 
+/**
+ * A closing sheet gives the focus back to the control that opened it. If the list has reused that
+ * for a reading far away, the page would jump there, so then it gets a new key.
+ */
+function useOpenerKey(id: string | undefined) {
+  const [{ key, openedId }, setOpener] = useState<{ key: number; openedId?: string }>({ key: 0 });
+  if (openedId && openedId !== id) setOpener({ key: key + 1 });
+  return [key, () => setOpener({ key, openedId: id })] as const;
+}
+
 function ReadingRow({
   type,
   history: { readings, days },
@@ -76,6 +86,7 @@ function ReadingRow({
   const styles = useHistoryStyles();
   const { t } = useTranslation();
   const [older, reading, newer] = [readings[place - 1], readings[place], readings[place + 1]];
+  const [key, markOpened] = useOpenerKey(reading?.id);
   if (!reading) return null;
 
   const inOtherMonth = (other?: Measurement) =>
@@ -91,8 +102,12 @@ function ReadingRow({
 
   return (
     <Tappable
+      key={key}
       testID="reading"
-      onPress={() => onOpen(reading)}
+      onPress={() => {
+        markOpened();
+        onOpen(reading);
+      }}
       style={[styles.row, inOtherMonth(newer) && styles.top, inOtherMonth(older) && styles.bottom]}
     >
       <Column fill>

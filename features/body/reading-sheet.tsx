@@ -32,6 +32,7 @@ export function ReadingSheet({ type, date, editing, onClose }: Props) {
   const input = form.amounts[type.id];
   const start = editing ?? last;
 
+  const closeIf = (saved: boolean) => (saved ? onClose() : undefined);
   const submission: Submission = {
     lastOf: () => last,
     async onValid([touched], when) {
@@ -39,7 +40,7 @@ export function ReadingSheet({ type, date, editing, onClose }: Props) {
       const untouched = start && { type: type.id, value: start.value, unit: start.unit, ...when };
       const reading = input ? touched : untouched;
       if (!reading) return form.refuse(type, 'number');
-      if (await (editing ? correct(editing, reading) : add([reading]))) onClose();
+      closeIf(await (editing ? correct(editing, reading) : add([reading])));
     },
   };
 
@@ -73,11 +74,7 @@ export function ReadingSheet({ type, date, editing, onClose }: Props) {
           hue="error"
           icon="trash-outline"
           label={t('common.delete')}
-          onPress={() => {
-            // Closed first, or the focus would return to a row that has been reused far away.
-            onClose();
-            void erase(editing);
-          }}
+          onPress={() => erase(editing).then(closeIf)}
         />
       )}
     </FormSheet>

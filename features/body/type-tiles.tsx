@@ -30,6 +30,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.panel,
     boxShadow: theme.depth.resting,
   },
+  name: { minWidth: 0 },
   foot: { marginTop: 'auto' },
 }));
 
@@ -47,7 +48,7 @@ function TypeTile({ type, history, width }: TypeOverview & { width: number }) {
       style={[styles.tile, { flexBasis: width - PADDING, maxWidth: width }]}
     >
       <Row spread>
-        <Text variant="label" tone={type.hue}>
+        <Text variant="label" tone={type.hue} style={styles.name}>
           {type.name}
         </Text>
         <Icon name="chevron-forward" tone="quiet" size={14} />

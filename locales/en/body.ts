@@ -90,6 +90,7 @@ export const body = {
     directions: { lose: 'Lose', hold: 'Hold', gain: 'Gain' },
     target: 'Target',
     start: 'Starting from',
+    outOfReach: 'That is very far from {{start}}. Check the number.',
     mustBeBelow: 'To lose, choose a target below {{start}}.',
     mustBeAbove: 'To gain, choose a target above {{start}}.',
     save: 'Save goal',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { goalProgress, isChild, mayHaveGoal, pointsTheRightWay } from '@/core/body';
+import { goalProgress, isChild, isOutOfReach, mayHaveGoal, pointsTheRightWay } from '@/core/body';
 
 import { ago, TODAY } from './readings';
 
@@ -62,6 +62,12 @@ test('a target must lie on the side that the direction says', () => {
   expect(pointsTheRightWay(lose)).toBe(true);
   expect(pointsTheRightWay({ ...lose, target: 90 })).toBe(false);
   expect(pointsTheRightWay({ ...lose, direction: 'gain' })).toBe(false);
+});
+
+test('a target with a digit too few or too many is out of reach, unless the type is one’s own', () => {
+  const targets = [8, 45, 180, 800].map((target) => isOutOfReach('weight', { ...lose, target }));
+  expect(targets).toEqual([true, false, false, true]);
+  expect(isOutOfReach('a-custom-type', { ...lose, target: 8 })).toBe(false);
 });
 
 test('someone who may be under 18 has no weight goal', () => {
