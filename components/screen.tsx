@@ -23,9 +23,13 @@ const useStyles = themedStyles((theme) => ({
     paddingTop: SPACE.sm,
     paddingBottom: SIZE.tabBar,
   },
-  word: { flexGrow: 1, flexShrink: 1 },
+  header: { justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexShrink: 1 },
   tabHeader: { minHeight: SIZE.touch },
 }));
+
+/** A word cannot break, so where a long one leaves no room the actions go below the title. */
+const LONG_WORD = /\S{9}/;
 
 /** Back, or to Today when this screen was opened by a link. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -51,12 +55,14 @@ export function Screen({ title, tab, actions, backdrop, fixed, scrollRef, childr
   const { t } = useTranslation();
 
   const headerScrolls = tab && !fixed;
-  // One word cannot break, so the actions go below it when large text leaves no room.
-  const oneWord = !title?.includes(' ');
   const header = title !== undefined && (
-    <Row gap="sm" wrap={oneWord} style={headerScrolls ? styles.tabHeader : styles.bar}>
-      {!tab && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
-      <Column fill={!oneWord} style={oneWord && styles.word}>
+    <Row
+      gap="sm"
+      wrap={LONG_WORD.test(title)}
+      style={[styles.header, headerScrolls ? styles.tabHeader : styles.bar]}
+    >
+      <Row gap="sm" style={styles.title}>
+        {!tab && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
         <Heading
           level={1}
           variant={tab ? 'page' : 'title'}
@@ -65,8 +71,8 @@ export function Screen({ title, tab, actions, backdrop, fixed, scrollRef, childr
         >
           {title}
         </Heading>
-      </Column>
-      <Row>{actions}</Row>
+      </Row>
+      {actions && <Row>{actions}</Row>}
     </Row>
   );
 

@@ -48,7 +48,7 @@ export function axisFor(
   if (values.length === 0) return { min: 0, max: duration ? 2 * HOUR : 2 };
   // A constant runs along the middle, unless that would put negative numbers under a zero.
   const margin =
-    high - low < 1e-9 && Math.abs(low) >= 1 ? Math.ceil(magnitudeOf(Math.abs(low)) / 10) : 0;
+    high - low < 1e-9 && Math.abs(low) >= 1 ? Math.ceil(magnitudeOf(Math.abs(low)) / 100) : 0;
   if (duration) return durationAxis(low - margin, high + margin);
   if (largerUnit && high - low > 1.5 * largerUnit) return wholeUnitsAxis(low, high, largerUnit);
   // Steps are no finer than values are written, or two labels would read the same.

@@ -30,12 +30,13 @@ const EDGE = 4;
 export const clamp = (value: number, min: number, max: number): number =>
   Math.max(min, Math.min(max, value));
 
-const tenths = (value: number) => Math.round(value * 10) / 10;
+/** Quarters are exact in binary, so that no later arithmetic makes a path's numbers long. */
+const quarters = (value: number) => Math.round(value * 4) / 4;
 
 export const columnWidth = ({ width, days }: Frame): number => (width - 2 * EDGE) / days;
 
 export const xOf = (day: number, frame: Frame): number =>
-  tenths(EDGE + (day + 0.5) * columnWidth(frame));
+  quarters(EDGE + (day + 0.5) * columnWidth(frame));
 
 export const dayAt = (x: number, frame: Frame): number =>
   clamp(Math.floor((x - EDGE) / columnWidth(frame)), 0, frame.days - 1);
@@ -44,7 +45,7 @@ export const yOf = (
   value: number,
   axis: Axis,
   { height, inset }: Pick<Frame, 'height' | 'inset'>,
-): number => tenths(height - inset - shareOf(value, axis) * (height - 2 * inset));
+): number => quarters(height - inset - shareOf(value, axis) * (height - 2 * inset));
 
 export function samplesOf(values: DailySeries, span: DateSpan): Sample[] {
   const first = dayNumber(span.from);

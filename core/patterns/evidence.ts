@@ -30,7 +30,7 @@ export function pairedDays(a: DailySeries, b: DailySeries, lagDays: number): Pai
 
 /** The value that parts the days most evenly while keeping equal values on one side. */
 function evenSplit(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = Float64Array.from(values).sort();
   const offCentre = (index: number) => Math.abs(index - sorted.length / 2);
   let best = 0;
   sorted.forEach((value, index) => {

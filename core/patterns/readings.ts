@@ -1,7 +1,6 @@
 import { groupBy } from '@/core/collections';
 import type { DailySeries } from '@/core/dates';
 
-import { pairedDays } from './evidence';
 import {
   findPatterns,
   JOURNAL_DISCOVERY_RATE,
@@ -29,7 +28,7 @@ export function readPairs(series: Record<string, DailySeries>): PairReading[] {
 
   return entries.flatMap(([a, aValues], index) =>
     entries.slice(index + 1).map(([b, bValues]): PairReading => {
-      const pair = { a, b, days: pairedDays(aValues, bValues, 0).length };
+      const pair = { a, b, days: [...aValues.keys()].filter((date) => bValues.has(date)).length };
       const patterns = found.get(pairKey(pair));
       if (patterns) return { ...pair, state: 'found', patterns };
       if (pair.days < MIN_PAIRED_DAYS) return { ...pair, state: 'tooFewDays' };

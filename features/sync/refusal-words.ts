@@ -1,3 +1,4 @@
+import { isBodyTypeKey } from '@/core/body';
 import type { LocalDate } from '@/core/dates';
 import type { MetricDef } from '@/core/metrics';
 import { dateOf, type Change } from '@/core/records';
@@ -26,7 +27,10 @@ function detailOf({ row }: Change, { metrics, habits }: Known): string | null | 
     });
   }
   if (!('value' in row)) return null;
-  return i18n.t('common.withUnit', { value: numberText(row.value), unit: row.unit });
+  const value = i18n.t('common.withUnit', { value: numberText(row.value), unit: row.unit });
+  return isBodyTypeKey(row.type)
+    ? i18n.t('common.labelled', { label: i18n.t(`body.types.${row.type}`), value })
+    : value;
 }
 
 export function changeWords(change: Change, known: Known, today: LocalDate) {

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,8 +54,9 @@ function Day({ date }: { date: LocalDate }) {
 export function TodayScreen() {
   const { date } = useShownDate();
   const page = useRef<ScrollView>(null);
-  // Only the top says which day is being logged.
-  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [date]);
+  const { params } = useRoute();
+  // Only the top says which day is being logged, so each link to a day leads there.
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [params]);
 
   return (
     <>

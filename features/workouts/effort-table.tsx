@@ -26,8 +26,9 @@ const ROWS_AT_FIRST = 24;
 const useStyles = themedStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs, paddingVertical: 6 },
   ruled: { borderTopWidth: 1, borderColor: theme.hairline },
-  cell: { flex: 1, alignItems: 'flex-end' },
-  first: { flex: 1.15, flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
+  cell: { flex: 1.2, alignItems: 'flex-end' },
+  pace: { flex: 1 },
+  first: { flex: 1.1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   number: { minWidth: 22, flexShrink: 0 },
   right: { textAlign: 'right' },
 }));
@@ -125,7 +126,11 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
             </CellText>
           </View>
           {columns.map(({ name }) => (
-            <View key={name} role="columnheader" style={styles.cell}>
+            <View
+              key={name}
+              role="columnheader"
+              style={[styles.cell, name === columns[0]?.name && styles.pace]}
+            >
               <CellText variant="small" tone="supporting" style={styles.right}>
                 {name}
               </CellText>
@@ -145,7 +150,11 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
             {columns.map(({ name, cell }) => {
               const { text, note, tone, worded } = cell(effort);
               return (
-                <View key={name} role="cell" style={styles.cell}>
+                <View
+                  key={name}
+                  role="cell"
+                  style={[styles.cell, name === columns[0]?.name && styles.pace]}
+                >
                   <CellText variant={worded ? 'small' : 'strong'} tone={tone} style={styles.right}>
                     {text}
                   </CellText>
