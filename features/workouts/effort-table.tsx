@@ -115,6 +115,7 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
   const efforts = hasReps ? run.reps : run.segments;
   const columns = columnsFor(efforts, units);
   const rows = showsAll ? efforts : efforts.slice(0, ROWS_AT_FIRST);
+  const cellStyle = (name: string) => [styles.cell, name === columns[0]?.name && styles.pace];
 
   return (
     <>
@@ -126,11 +127,7 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
             </CellText>
           </View>
           {columns.map(({ name }) => (
-            <View
-              key={name}
-              role="columnheader"
-              style={[styles.cell, name === columns[0]?.name && styles.pace]}
-            >
+            <View key={name} role="columnheader" style={cellStyle(name)}>
               <CellText variant="small" tone="supporting" style={styles.right}>
                 {name}
               </CellText>
@@ -150,11 +147,7 @@ export function EffortTable({ run }: { run: IntervalRun | SteadyRun }) {
             {columns.map(({ name, cell }) => {
               const { text, note, tone, worded } = cell(effort);
               return (
-                <View
-                  key={name}
-                  role="cell"
-                  style={[styles.cell, name === columns[0]?.name && styles.pace]}
-                >
+                <View key={name} role="cell" style={cellStyle(name)}>
                   <CellText variant={worded ? 'small' : 'strong'} tone={tone} style={styles.right}>
                     {text}
                   </CellText>

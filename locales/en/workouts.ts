@@ -209,7 +209,6 @@ export const workouts = {
   day: {
     title: 'That day',
     open: 'Open day',
-
     sleep: 'Sleep',
     hrv: 'HRV',
     measures: { hrv_rmssd: 'HRV (RMSSD)', hrv_sdnn: 'HRV (SDNN)' },
