@@ -1,11 +1,12 @@
-import { put } from '@/core/records';
-import { builtInMetric } from '@/core/metrics';
-import { startSignedIn } from '@/dev/testing/browser';
-import { selectRecords, writeRecords } from '@/server/sync';
 import { sql } from 'drizzle-orm';
 
+import { put } from '@/core/records';
+import { journalPaths, ownMetric } from '@/dev/testing/__tests__/every-screen';
+import { startSignedIn } from '@/dev/testing/browser';
+import { selectRecords, writeRecords } from '@/server/sync';
+
 import { accessibilityFaults, expect, openAs, test } from './fixtures';
-import { journalPaths, layoutFaults } from './screen-steps';
+import { layoutFaults } from './screen-steps';
 
 const SIGNED_OUT = [
   '/sign-in',
@@ -26,18 +27,11 @@ async function expectFinished(page, path) {
     .toEqual([]);
 }
 
-async function addOwnMetric({ context: { db } }, { account }) {
-  const [profile] = await selectRecords(db, 'profile', sql`account_id = ${account.id}`);
-  const name = 'A rather long name for a headache';
-  const metric = {
-    ...builtInMetric(profile.id, 'pain'),
-    id: crypto.randomUUID(),
-    key: name,
-    name,
-    builtIn: false,
-    enabled: true,
-  };
-  await writeRecords(db, account.id, [put('metric', metric)], Date.now());
+async function demoPaths({ context: { db } }, { account }) {
+  const rowsOf = (type) => selectRecords(db, type, sql`account_id = ${account.id} order by seq`);
+  const [profile] = await rowsOf('profile');
+  await writeRecords(db, account.id, [ownMetric(profile.id)], Date.now());
+  return journalPaths(rowsOf);
 }
 
 for (const [colorScheme, width] of [
@@ -54,9 +48,8 @@ for (const [colorScheme, width] of [
     await page.setViewportSize({ width, height: 844 });
     for (const path of SIGNED_OUT) await expectFinished(page, path);
 
-    await addOwnMetric(backend, demoUser);
     await startSignedIn(page.context(), demoUser);
-    for (const path of await journalPaths(backend, demoUser)) await expectFinished(page, path);
+    for (const path of await demoPaths(backend, demoUser)) await expectFinished(page, path);
   });
 }
 

@@ -6,7 +6,7 @@ import type { SignedIn } from '@/core/account';
 import { chunks } from '@/core/collections';
 import { addDays, dateOfDayNumber, DAY_MS, dayNumber, type LocalDate } from '@/core/dates';
 import { newProfile } from '@/core/profiles';
-import { put, type Edit } from '@/core/records';
+import { put } from '@/core/records';
 import { checkChange, MAX_PUSH_ROWS, stamped } from '@/core/sync';
 import { signInByEmail } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
@@ -14,18 +14,8 @@ import { setPremium } from '@/server/premium';
 import { selectRecords } from '@/server/sync';
 import { pushChanges } from '@/server/sync/write-records';
 
-import { demoBody } from './body';
-import { demoDailyLog } from './daily-log';
-import { demoExperiments } from './experiments';
-import { demoHabits } from './habits';
-import { createStory, type Story } from './story';
-import { demoWorkouts } from './workouts';
-
-/** Every record of a story's profile, as a device could have written them. */
-export const demoRecords = (story: Story): Edit[] =>
-  [demoDailyLog, demoBody, demoHabits, demoExperiments, demoWorkouts].flatMap((generate) =>
-    generate(story),
-  );
+import { demoRecords } from './records';
+import { createStory } from './story';
 
 /** Signs in to the demo account, after filling its journal up to today. */
 export async function signInToDemo(

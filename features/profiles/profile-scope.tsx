@@ -43,7 +43,6 @@ export function ProfileScope({ profile, locked, children }: Props) {
   const veil = profile.pinHash !== null && <PrivacyVeil />;
   return (
     <>
-      {' '}
       <View aria-hidden={locked} style={locked ? styles.hidden : styles.shown}>
         <ProfileContext value={profile}>
           <CoveredContext value={locked}>

@@ -15,7 +15,7 @@ import {
 import { addDays, datesIn, spanEnding } from '@/core/dates';
 import { habitCheck } from '@/core/habits';
 import { builtInMetric, dayEntry } from '@/core/metrics';
-import { demoRecords } from '@/dev/demo';
+import { demoRecords } from '@/dev/demo/records';
 import { createStory } from '@/dev/demo/story';
 import { intervalRun } from '@/dev/testing/companion';
 import { loggedDays } from '@/dev/testing/records';

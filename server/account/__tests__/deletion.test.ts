@@ -7,7 +7,7 @@ import { localDateOf, spanEnding } from '@/core/dates';
 import { builtInMetric } from '@/core/metrics';
 import { put, remove } from '@/core/records';
 import { stamped } from '@/core/sync';
-import { demoRecords } from '@/dev/demo';
+import { demoRecords } from '@/dev/demo/records';
 import { createStory } from '@/dev/demo/story';
 import { connect, giveConsent } from '@/dev/providers/connect';
 import { loggedEvent } from '@/dev/testing/records';
