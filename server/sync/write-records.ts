@@ -67,7 +67,8 @@ async function store(tx: Transaction, accepted: Held[], firstSeq: number, findHe
     .filter(({ type, row }) => type === 'profile' || !goneIds.has(profileIdOf(row)))
     .map(({ type, row, accountId }, index) => ({
       type,
-      row: { ...row, accountId, seq: firstSeq + index },
+      // Adding fields after a spread is many times slower in Node 20.
+      row: Object.assign({}, row, { accountId, seq: firstSeq + index }),
     }));
   const rowsOf = (wanted: Change['type'], deleted: boolean) =>
     placed
