@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { FactRow } from '@/components/fact-row';
 import { Notice } from '@/components/notice';
-import { Point } from '@/components/point';
 import { Sheet } from '@/components/sheet';
 import type { Disclosure } from '@/core/companion';
 import { useSession } from '@/hooks/use-session';
@@ -51,7 +51,8 @@ export function ConsentSheet({ subject, onAgreed, onClose }: Props) {
     >
       <Card>
         {POINTS.map(({ key, icon, hue }) => (
-          <Point
+          <FactRow
+            prose
             key={key}
             icon={icon}
             hue={hue}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Point } from '@/components/point';
+import { FactRow } from '@/components/fact-row';
 
 export const BENEFITS = [
   { key: 'companion', icon: 'chatbubble-ellipses', hue: 'action', route: '/companion' },
@@ -11,7 +11,8 @@ export const BENEFITS = [
 export function PremiumBenefits() {
   const { t } = useTranslation();
   return BENEFITS.map(({ key, icon, hue }) => (
-    <Point
+    <FactRow
+      prose
       key={key}
       icon={icon}
       hue={hue}

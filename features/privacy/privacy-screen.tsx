@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '@/components/card';
+import { FactRow } from '@/components/fact-row';
 import { IconTile } from '@/components/icon';
 import { Column } from '@/components/layout';
-import { Point } from '@/components/point';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Heading, Text } from '@/components/text';
@@ -53,7 +53,8 @@ export function PrivacyScreen() {
       {SECTIONS.map(({ name, points }) => (
         <RowGroup key={name} title={t(`privacy.sections.${name}`)}>
           {points.map(({ key, ...look }) => (
-            <Point
+            <FactRow
+              prose
               key={key}
               {...look}
               title={t(`privacy.points.${key}.title`)}
